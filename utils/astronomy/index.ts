@@ -1,0 +1,4 @@
+export { calendarDays, type CalendarDay } from './calendar';
+export { bodiesUp, skyEvents, type SkyEvent } from './events';
+export { illumination, moonPhase, phaseName } from './phase';
+export { comingPeriods, overlaps, type FeedingPeriod } from './periods';

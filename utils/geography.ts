@@ -1,0 +1,36 @@
+export type Point = { lat: number; lon: number };
+
+export const RADIAN = Math.PI / 180;
+export const EARTH_RADIUS_M = 6_371_008.8;
+
+export const wrapLongitude = (lon: number): number => lon - 360 * Math.round(lon / 360);
+
+/** Great-circle distance in metres, by the haversine formula. */
+export function distanceM(a: Point, b: Point): number {
+  const haversine =
+    Math.sin(((b.lat - a.lat) * RADIAN) / 2) ** 2 +
+    Math.cos(a.lat * RADIAN) *
+      Math.cos(b.lat * RADIAN) *
+      Math.sin(((b.lon - a.lon) * RADIAN) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** The initial course in whole degrees clockwise from true north. */
+export function bearingDeg(from: Point, to: Point): number {
+  const [lat1, lat2, lon] = [from.lat * RADIAN, to.lat * RADIAN, (to.lon - from.lon) * RADIAN];
+  const east = Math.sin(lon) * Math.cos(lat2);
+  const north = Math.cos(lat1) * Math.sin(lat2) - Math.sin(lat1) * Math.cos(lat2) * Math.cos(lon);
+  return Math.round(Math.atan2(east, north) / RADIAN + 360) % 360;
+}
+
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+export const compassPoint = (degrees: number): string => COMPASS[Math.round(degrees / 45) % 8];
+
+/** A position from the device, with the time at which it was taken. */
+export type Fix = Point & { accuracyM: number | null; takenAt: number };
+
+const FIX_LIFE_MS = 60_000;
+
+export const isPresent = (fix: Pick<Fix, 'takenAt'>, now: number): boolean =>
+  now - fix.takenAt <= FIX_LIFE_MS;
