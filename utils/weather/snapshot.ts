@@ -1,0 +1,50 @@
+import type { Point } from '../geography';
+import { roundTo } from '../numbers';
+import { HOUR, MINUTE } from '../time';
+
+/** Null means that the source did not say, which is never the same as 0. */
+export type WeatherHour = {
+  time: number;
+  tempC: number | null;
+  pressureHpa: number | null;
+  windMs: number | null;
+  windDirDeg: number | null;
+  humidity: number | null;
+  waterTempC: number | null;
+};
+
+/** The hours are in time order and may have gaps. */
+export type WeatherSnapshot = Point & { id: string; fetchedAt: number; hours: WeatherHour[] };
+
+export const REFRESH_AFTER = 30 * MINUTE;
+export const STALE_AFTER = 6 * HOUR;
+export const EXPIRES_AFTER = 72 * HOUR;
+
+/** A position to two decimals, about a kilometre: all that weather ever knows of a place. */
+export function weatherCell({ lat, lon }: Point): Point & { id: string } {
+  const rounded = { lat: roundTo(lat, 2), lon: roundTo(lon, 2) };
+  return { ...rounded, id: `${rounded.lat},${rounded.lon}` };
+}
+
+/** A snapshot from the future means that the clock was set back, and its true age is unknown. */
+export const isFromFuture = (snapshot: WeatherSnapshot, now: number): boolean =>
+  snapshot.fetchedAt - now > 5 * MINUTE;
+
+export const isOlderThan = (limit: number, snapshot: WeatherSnapshot, now: number): boolean =>
+  now - snapshot.fetchedAt > limit || isFromFuture(snapshot, now);
+
+/** The latest row at or before the time, if it is less than an hour old. */
+export const hourAt = ({ hours }: WeatherSnapshot, time: number): WeatherHour | null =>
+  hours.findLast((hour) => hour.time <= time && time - hour.time < HOUR) ?? null;
+
+export const isExpired = (snapshot: WeatherSnapshot, now: number): boolean =>
+  now - snapshot.fetchedAt > EXPIRES_AFTER;
+
+export const isUsable = (snapshot: WeatherSnapshot, now: number): boolean =>
+  !isExpired(snapshot, now) && hourAt(snapshot, now) !== null;
+
+/** The rows of the 72 hours that begin with the current one. */
+export function listedHours(snapshot: WeatherSnapshot, now: number): WeatherHour[] {
+  const start = hourAt(snapshot, now)?.time ?? now;
+  return snapshot.hours.filter(({ time }) => time >= start && time < start + 72 * HOUR);
+}
