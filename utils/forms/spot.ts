@@ -1,0 +1,73 @@
+import { degreesText, readCoordinateField, type Axis } from '../coordinates';
+import type { Point } from '../geography';
+import type { Reading } from '../numbers';
+import type { BottomType, Spot } from '../records';
+import { amountText, type Units } from '../units';
+import {
+  gather,
+  LIMITS,
+  readMeasure,
+  readText,
+  required,
+  type FormReading,
+  type Range,
+} from './fields';
+
+export type SpotFields = Omit<Spot, 'id' | 'createdAt' | 'updatedAt'>;
+export type SpotText = Record<Exclude<keyof SpotFields, 'bottomType'>, string> & {
+  bottomType: BottomType;
+};
+
+const DEPTH: Range = { label: 'Depth', quantity: 'depth', min: 0, max: 500 };
+
+export const spotText = (start: Partial<SpotFields>, units: Units): SpotText => ({
+  name: start.name ?? '',
+  lat: start.lat === undefined ? '' : degreesText(start.lat),
+  lon: start.lon === undefined ? '' : degreesText(start.lon),
+  depthM: amountText(start.depthM ?? null, 'depth', units),
+  bottomType: start.bottomType ?? 'unknown',
+  bait: start.bait ?? '',
+  notes: start.notes ?? '',
+});
+
+/**
+ * A whole position in either field sets both. A field that still shows `exact` keeps all of its
+ * digits, so that opening a spot and saving it moves nothing.
+ */
+export function readPosition(
+  text: Record<Axis, string>,
+  exact: Partial<Point>,
+): Record<Axis, Reading<number>> {
+  const read = (axis: Axis): Reading<number | Point> => {
+    const known = exact[axis];
+    return known !== undefined && text[axis] === degreesText(known)
+      ? { value: known }
+      : readCoordinateField(text[axis], axis);
+  };
+  const fields = { lat: read('lat'), lon: read('lon') };
+  const [whole, other] = Object.values(fields).flatMap((field) =>
+    'value' in field && typeof field.value === 'object' ? [field.value] : [],
+  );
+  if (!whole) return fields as Record<Axis, Reading<number>>;
+  if (other && (other.lat !== whole.lat || other.lon !== whole.lon)) {
+    return {
+      lat: { value: whole.lat },
+      lon: { error: 'The two fields hold different positions. Clear one of them.' },
+    };
+  }
+  return { lat: { value: whole.lat }, lon: { value: whole.lon } };
+}
+
+export const readSpot = (
+  text: SpotText,
+  start: Partial<SpotFields>,
+  units: Units,
+): FormReading<SpotFields> =>
+  gather<SpotFields>({
+    name: required(readText(text.name.trim(), 'The name', LIMITS.name), 'Give the spot a name.'),
+    ...readPosition(text, start),
+    depthM: readMeasure(text.depthM, DEPTH, units, start.depthM ?? null),
+    bottomType: { value: text.bottomType },
+    bait: readText(text.bait.trim(), 'Bait', LIMITS.bait),
+    notes: readText(text.notes, 'Notes', LIMITS.notes),
+  });

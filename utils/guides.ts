@@ -1,0 +1,18 @@
+import guides from '@/assets/data/guides.json';
+import sayings from '@/assets/data/sayings.json';
+
+export const WATER_TYPES = ['river', 'lake', 'pond', 'sea'] as const;
+export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
+
+/** The body is Markdown. */
+export type Guide = {
+  id: string;
+  title: string;
+  waterType: (typeof WATER_TYPES)[number];
+  season: (typeof SEASONS)[number];
+  body: string;
+};
+export type Saying = { id: string; kind: 'joke' | 'proverb'; text: string };
+
+export const GUIDES = guides as Guide[];
+export const SAYINGS = sayings as Saying[];
