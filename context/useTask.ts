@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+import { causeOf } from '@/utils/text';
+
+export type Task = {
+  busy: boolean;
+  /** Why the last run failed. */
+  problem: string | null;
+  /** Does nothing while a run is under way, so a double tap acts once. */
+  run: (work: () => Promise<unknown>) => void;
+  dismiss: () => void;
+};
+
+/** Something that the user starts, that takes a moment, and that can fail. */
+export function useTask(): Task {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  function run(work: () => Promise<unknown>): void {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setProblem(null);
+    work()
+      .catch((error: unknown) => setProblem(causeOf(error)))
+      .finally(() => {
+        running.current = false;
+        setBusy(false);
+      });
+  }
+  return { busy, problem, run, dismiss: () => setProblem(null) };
+}

@@ -1,0 +1,6 @@
+import * as Haptics from 'expo-haptics';
+
+/** A short buzz, for a gesture that shows nothing under the finger. Not every device has a motor. */
+export function buzz(): void {
+  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(() => undefined);
+}
