@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { DaySheet } from '@/components/calendar/DaySheet';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { LoadState } from '@/components/LoadState';
+import { NoPlace } from '@/components/place/NoPlace';
+import { placeText } from '@/components/place/placeText';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useNow, useZoneKey } from '@/context/launcher';
+import { useForecast, usePlans } from '@/context/logbook';
+import { calendarDate, type CalendarDate } from '@/utils/time';
+import type { TabProps } from '../routes';
+
+/** This month and three more always reach 12 weeks ahead. */
+const MONTHS = 4;
+
+/** Seven columns of 44 points need nearly all of a 320-point screen. */
+const NARROW = { paddingHorizontal: 4 };
+
+export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactElement {
+  const { place } = useForecast();
+  const plans = usePlans();
+  const now = useNow();
+  const zone = useZoneKey();
+  const focused = useIsFocused();
+  const [open, setOpen] = useState<CalendarDate | null>(null);
+  const [earlier, setEarlier] = useState(0);
+  const [later, setLater] = useState(MONTHS);
+  // This month is drawn first, and the others a moment later.
+  const count = earlier + useDeferredValue(later, 1);
+  const planned = new Set(plans.items.map(({ date }) => date));
+  if (!place)
+    return (
+      <Screen>
+        <NoPlace />
+      </Screen>
+    );
+
+  const months = Array.from({ length: count }, (_, i) =>
+    calendarDate(addMonths(startOfMonth(now), i - earlier)),
+  );
+  return (
+    <Screen contentContainerStyle={NARROW}>
+      <View className="flex-row items-center gap-2 px-2">
+        <Text size="small" className="flex-1">
+          <Text size="small" strong>
+            {placeText(place, now).name}.
+          </Text>{' '}
+          More fish, better day.
+        </Text>
+        <Button label="Earlier" onPress={() => setEarlier(earlier + 1)} />
+      </View>
+      {(plans.loaded || plans.problem) && <LoadState records={plans} one="plan" />}
+      {months.map((first) => (
+        <MonthGrid
+          key={`${first} ${zone}`}
+          lat={place.lat}
+          lon={place.lon}
+          first={first}
+          today={calendarDate(now)}
+          planned={planned}
+          onOpen={setOpen}
+        />
+      ))}
+      <Button label="Later" className="mx-2" onPress={() => setLater(later + 1)} />
+      {open && focused && (
+        <DaySheet
+          key={zone}
+          place={place}
+          date={open}
+          plans={plans.items.filter(({ date }) => date === open)}
+          onPlan={(start) => navigation.navigate('PlanForm', { start })}
+          onClose={() => setOpen(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Photo } from '@/components/catches/Photo';
+import { DeleteButton } from '@/components/DeleteButton';
+import { Fact } from '@/components/Fact';
+import { NotesCard } from '@/components/NotesCard';
+import { Screen } from '@/components/Screen';
+import { Title } from '@/components/Text';
+import { usePreferences } from '@/context/launcher';
+import { useCatches, useLogbook } from '@/context/logbook';
+import { useSpot } from '@/context/useSpot';
+import { removeCatch } from '@/services/catchLog';
+import { speciesById } from '@/utils/species';
+import { momentText } from '@/utils/time';
+import { measureText } from '@/utils/units';
+import type { ScreenProps } from '../routes';
+
+export default function CatchDetail({
+  navigation,
+  route,
+}: ScreenProps<'CatchDetail'>): ReactElement | null {
+  const { vault } = useLogbook();
+  const { units } = usePreferences();
+  const fish = useCatches().items.find(({ id }) => id === route.params.id);
+  const spot = useSpot(fish?.spotId ?? null);
+  if (!fish) return null;
+
+  const { name } = speciesById(fish.species);
+  const how = fish.measuredWithRuler ? ', by ruler' : '';
+  return (
+    <Screen>
+      <Card testID="catch-detail">
+        <Title>{name}</Title>
+        {fish.photoUri && <Photo name={fish.photoUri} />}
+        <Fact
+          label="Length"
+          value={
+            fish.lengthCm === null ? 'Not noted' : measureText(fish.lengthCm, 'length', units) + how
+          }
+        />
+        <Fact
+          label="Weight"
+          value={fish.weightKg === null ? 'Not noted' : measureText(fish.weightKg, 'weight', units)}
+        />
+        <Fact label="Caught" value={momentText(fish.caughtAt)} />
+        <Fact label="Spot" value={spot?.name ?? 'No spot'} />
+        <Fact label="Bait" value={fish.bait ?? 'Not noted'} />
+      </Card>
+      <NotesCard notes={fish.notes} />
+      <Button
+        testID="catch-edit"
+        icon="create-outline"
+        label="Edit"
+        onPress={() => navigation.navigate('CatchForm', { start: fish })}
+      />
+      <DeleteButton
+        testID="catch-delete"
+        label="Delete catch"
+        question={`Delete this ${name.toLowerCase()}?`}
+        consequence={`${fish.photoUri ? 'Its photo is deleted too. ' : ''}This cannot be undone.`}
+        onConfirm={() => removeCatch(vault, fish).then(navigation.goBack)}
+      />
+    </Screen>
+  );
+}

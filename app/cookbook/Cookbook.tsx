@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { Chips } from '@/components/Chips';
+import { Empty } from '@/components/Empty';
+import { SearchInput } from '@/components/Field';
+import { List } from '@/components/List';
+import { ListRow } from '@/components/ListRow';
+import { Select } from '@/components/Select';
+import { useFavourites } from '@/context/logbook';
+import { choicesOf, orNone } from '@/utils/choices';
+import { findRecipes, RECIPES, SETTINGS, type Recipe } from '@/utils/recipes';
+import { SPECIES_CHOICES } from '@/utils/species';
+import { capitalised } from '@/utils/text';
+import type { ScreenProps } from '../routes';
+
+const COOKED = orNone(
+  'Any fish',
+  SPECIES_CHOICES.filter(({ value }) => RECIPES.some(({ species }) => species.includes(value))),
+);
+
+export default function Cookbook({ navigation }: ScreenProps<'Cookbook'>): ReactElement {
+  const favourites = useFavourites().items.map(({ id }) => id);
+  const [query, setQuery] = useState('');
+  const [setting, setSetting] = useState<Recipe['setting'] | ''>('');
+  const [species, setSpecies] = useState('');
+  const isFavourite = ({ id }: Recipe): boolean => favourites.includes(id);
+  const found = findRecipes(query, setting, species);
+
+  return (
+    <List
+      items={[...found.filter(isFavourite), ...found.filter((recipe) => !isFavourite(recipe))]}
+      header={
+        <>
+          <SearchInput
+            testID="recipe-search"
+            label="Search recipes and ingredients"
+            value={query}
+            onChangeText={setQuery}
+          />
+          <Chips
+            label="Where you cook"
+            choices={orNone('All', choicesOf(SETTINGS))}
+            value={setting}
+            onChange={setSetting}
+          />
+          <Select
+            testID="recipe-species"
+            label="Species"
+            choices={COOKED}
+            value={species}
+            onChange={setSpecies}
+          />
+        </>
+      }
+      empty={<Empty icon="search" title="No recipe matches" text="Try fewer words, or any fish." />}
+      row={(recipe) => (
+        <ListRow
+          testID="recipe-row"
+          icon={isFavourite(recipe) ? 'heart' : undefined}
+          title={recipe.title}
+          detail={`${isFavourite(recipe) ? 'Favourite · ' : ''}${capitalised(recipe.setting)} · ${recipe.minutes} min`}
+          onPress={() => navigation.navigate('Recipe', { recipe })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { RefreshControl, View, type ScrollView } from 'react-native';
+import { DeviceNotices } from '@/components/dashboard/DeviceNotices';
+import { Shortcut } from '@/components/dashboard/Shortcut';
+import { NoPlace } from '@/components/place/NoPlace';
+import { Screen } from '@/components/Screen';
+import { useForecast, useLogbook } from '@/context/logbook';
+import { useTask } from '@/context/useTask';
+import type { TabProps } from '../routes';
+import Outlook from './Outlook';
+
+export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactElement {
+  const { preload, refresh } = useLogbook();
+  const { place } = useForecast();
+  const pull = useTask();
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+
+  // After "forecast here", the index is what the user came for.
+  const spotName = place?.kind === 'spot' && place.name;
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [spotName]);
+  useEffect(() => {
+    const afterFirstPaint = setTimeout(preload, 100);
+    return () => clearTimeout(afterFirstPaint);
+  }, [preload]);
+
+  const shortcuts = (
+    <View className="flex-row flex-wrap gap-2">
+      {place && (
+        <Shortcut
+          icon="partly-sunny-outline"
+          label="Weather"
+          onPress={() => navigation.navigate('Weather')}
+        />
+      )}
+      <Shortcut icon="resize-outline" label="Ruler" onPress={() => navigation.navigate('Ruler')} />
+      <Shortcut
+        icon="restaurant-outline"
+        label="Cookbook"
+        onPress={() => navigation.navigate('Cookbook')}
+      />
+      <Shortcut icon="book-outline" label="Guides" onPress={() => navigation.navigate('Guides')} />
+    </View>
+  );
+  return (
+    <Screen
+      ref={scroller}
+      refreshControl={<RefreshControl refreshing={pull.busy} onRefresh={() => pull.run(refresh)} />}
+    >
+      <DeviceNotices />
+      {place ? (
+        <Outlook place={place} navigation={navigation} shortcuts={shortcuts} />
+      ) : (
+        <>
+          <NoPlace testID="forecast-notice" />
+          {shortcuts}
+        </>
+      )}
+    </Screen>
+  );
+}

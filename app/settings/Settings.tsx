@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { Chips } from '@/components/Chips';
+import { Labelled } from '@/components/Field';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Select } from '@/components/Select';
+import { EraseButton } from '@/components/settings/EraseButton';
+import { Group, LinkRow } from '@/components/settings/Group';
+import { LockRow } from '@/components/settings/LockRow';
+import { Text } from '@/components/Text';
+import { useLauncher, usePreferences } from '@/context/launcher';
+import { useTask } from '@/context/useTask';
+import type { Choices } from '@/services/preferences';
+import { choicesOf } from '@/utils/choices';
+import { SPECIES_CHOICES } from '@/utils/species';
+import { measureText } from '@/utils/units';
+import type { ScreenProps } from '../routes';
+
+export default function Settings({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { preferences } = useLauncher();
+  const { units, pxPerMm, defaultSpeciesId, manualWaterTempC } = usePreferences();
+  const task = useTask();
+  const change = (choices: Partial<Choices>): void => task.run(() => preferences.change(choices));
+
+  return (
+    <Screen>
+      <Notice alarm text={task.problem && `The setting was not saved. ${task.problem}`} />
+      <Group title="Measuring">
+        <Labelled label="Units">
+          <Chips
+            label="Units"
+            choices={choicesOf(['metric', 'imperial'] as const)}
+            value={units}
+            onChange={(value) => change({ units: value })}
+          />
+        </Labelled>
+        <LinkRow
+          label="Ruler calibration"
+          value={pxPerMm === null ? 'Not done' : 'Done'}
+          onPress={() => navigation.navigate('Calibration')}
+        />
+      </Group>
+      <Group title="Forecast">
+        <Labelled label="Default species">
+          <Select
+            testID="default-species"
+            label="Default species"
+            choices={SPECIES_CHOICES}
+            value={defaultSpeciesId}
+            onChange={(id) => change({ defaultSpeciesId: id })}
+          />
+        </Labelled>
+        <LinkRow
+          label="Water temperature"
+          value={
+            manualWaterTempC === null
+              ? 'Not set'
+              : measureText(manualWaterTempC, 'temperature', units)
+          }
+          onPress={() => navigation.navigate('Water')}
+        />
+      </Group>
+      <Group title="Security">
+        <LockRow />
+      </Group>
+      <Group title="What leaves this device">
+        <Text size="small">
+          The weather endpoint gets the forecast’s coordinates, rounded to two decimals: about a
+          kilometre.
+        </Text>
+        <Text size="small">The map provider sees the area you view, unless you use the grid.</Text>
+        <Text size="small">
+          Nothing else. Spots, catches and plans are encrypted here, and do not move to a new phone.
+        </Text>
+      </Group>
+      <EraseButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Choice } from '@/utils/choices';
+import { Text } from './Text';
+
+type Props<T> = {
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T;
+  onChange: (value: T) => void;
+};
+
+/** One of a few choices, all in view. */
+export function Chips<T extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: Props<T>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
+      {choices.map((choice) => (
+        <Pressable
+          key={choice.value}
+          role="radio"
+          aria-checked={choice.value === value}
+          onPress={() => onChange(choice.value)}
+          className={`min-h-11 shrink grow items-center justify-center rounded-full border-2 border-ink px-2 active:opacity-60 ${choice.value === value ? 'bg-ink' : 'bg-white'}`}
+        >
+          <Text size="small" strong tone={choice.value === value ? 'white' : 'ink'}>
+            {choice.label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

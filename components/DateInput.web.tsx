@@ -1,0 +1,26 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import type { DateInputProps } from './DateInput';
+
+export function DateInput({
+  label,
+  value,
+  withTime,
+  onChange,
+  testID,
+}: DateInputProps): ReactElement {
+  return (
+    <input
+      type={withTime ? 'datetime-local' : 'date'}
+      aria-label={label}
+      data-testid={testID}
+      max={withTime ? '9999-12-31T23:59' : '9999-12-31'}
+      defaultValue={
+        Number.isNaN(value) ? '' : format(value, withTime ? "yyyy-MM-dd'T'HH:mm" : 'yyyy-MM-dd')
+      }
+      onChange={(event) => onChange(parseISO(event.target.value).getTime())}
+      className="min-h-12 w-full rounded-xl border-2 border-ink bg-white px-3 font-body text-base text-ink"
+    />
+  );
+}

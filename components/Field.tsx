@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Text } from './Text';
+
+type LabelledProps = {
+  label?: string;
+  error?: string | null;
+  testID?: string;
+  className?: string;
+  children: ReactNode;
+};
+
+/** A label over a control, and a red message under it. */
+export function Labelled({
+  label,
+  error,
+  testID,
+  className = '',
+  children,
+}: LabelledProps): ReactElement {
+  return (
+    <View className={`gap-1 ${className}`}>
+      {label && (
+        <Text size="small" strong>
+          {label}
+        </Text>
+      )}
+      {children}
+      {!!error && (
+        <Text
+          testID={testID && `${testID}-error`}
+          role="alert"
+          aria-live="polite"
+          size="small"
+          strong
+          tone="alarm"
+        >
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export type InputProps = TextInputProps & {
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+};
+
+export function Input({ label, invalid, className = '', ...rest }: InputProps): ReactElement {
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      autoComplete="off"
+      importantForAutofill="no"
+
+      textAlignVertical={rest.multiline ? 'top' : 'center'}
+      className={`rounded-xl border-2 bg-white px-3 py-2 font-body text-[16px] text-ink placeholder:text-slate ${rest.multiline ? 'max-h-40 min-h-28' : 'min-h-12'} ${invalid ? 'border-alarm' : 'border-ink'} ${className}`}
+      {...rest}
+    />
+  );
+}
+
+export function SearchInput(props: InputProps): ReactElement {
+  return (
+    <Input
+      placeholder={props.label}
+      autoCorrect={false}
+      autoCapitalize="none"
+      maxLength={200}
+      enterKeyHint="search"
+      {...props}
+    />
+  );
+}
+
+/**
+ * For values that may be negative or hold letters. iOS's number pads have no minus sign, so it gets
+ * its punctuation keyboard; Android does not know this type, and shows its full one.
+ */
+export const SIGNED_KEYBOARD = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCorrect: false,
+  autoCapitalize: 'none',
+} as const;

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = {
+  title: string;
+  detail?: string;
+  aside?: string | null;
+  icon?: IconName;
+  onPress: () => void;
+  className?: string;
+  testID?: string;
+};
+
+/** A white row that opens something. */
+export function ListRow({
+  title,
+  detail,
+  aside,
+  icon,
+  className = '',
+  ...pressable
+}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      className={`min-h-12 flex-row items-center gap-2 rounded-xl border-2 border-ink bg-white px-3 py-2 active:opacity-60 ${className}`}
+      {...pressable}
+    >
+      {icon && <Icon name={icon} />}
+      <View className="flex-1">
+        <Text strong numberOfLines={2}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text size="small" tone="slate" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {!!aside && (
+        <Text size="small" strong className="max-w-[45%] text-right">
+          {aside}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={18} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LockCover } from './LockCover';
+
+type Props = { label: string; onClose: () => void; children: ReactNode };
+
+/** A modal is a window of its own, so it needs its own gesture root and its own lock cover. */
+export function Overlay({ label, onClose, children }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <LockCover>{children}</LockCover>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

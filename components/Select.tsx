@@ -1,0 +1,86 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import type { Choice } from '@/utils/choices';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { FONTS, palette } from './theme';
+
+export type SelectProps<T> = {
+  label: string;
+  choices: readonly Choice<T>[];
+  value: T;
+  onChange: (value: T) => void;
+  className?: string;
+  testID?: string;
+};
+
+const UNDER_THE_FINGER = [StyleSheet.absoluteFill, { opacity: 0, fontSize: 16 }];
+
+/**
+ * The system's picker behind a face of our own. On Android and the web it lies unseen over the
+ * face and opens its menu. On iOS it is a tall wheel, so it waits in a sheet.
+ */
+export function Select<T extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+  className = '',
+  testID,
+}: SelectProps<T>): ReactElement {
+  const [open, setOpen] = useState(false);
+  const wheel = Platform.OS === 'ios';
+  const chosen = choices.find((choice) => choice.value === value)?.label;
+  const frame = `min-h-12 rounded-xl border-2 border-ink bg-white ${className}`;
+
+  const face = (
+    <View aria-hidden className="min-h-11 flex-row items-center gap-1 px-3">
+      <Text strong numberOfLines={1} className="flex-1">
+        {chosen}
+      </Text>
+      <Icon name="chevron-down" size={18} />
+    </View>
+  );
+  const picker = (
+    <Picker
+      testID={testID}
+      aria-label={label}
+      prompt={label}
+      selectedValue={value}
+      onValueChange={(picked) => onChange(picked)}
+      style={wheel ? undefined : UNDER_THE_FINGER}
+      itemStyle={{ color: palette.ink, fontFamily: FONTS.body }}
+    >
+      {choices.map((choice) => (
+        <Picker.Item key={choice.value} {...choice} />
+      ))}
+    </Picker>
+  );
+
+  if (!wheel)
+    return (
+      <View className={`${frame} focus-within:border-deep`}>
+        {face}
+        {picker}
+      </View>
+    );
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${chosen}`}
+        onPress={() => setOpen(true)}
+        className={`${frame} active:opacity-60`}
+      >
+        {face}
+      </Pressable>
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          {picker}
+        </Sheet>
+      )}
+    </>
+  );
+}

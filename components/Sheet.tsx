@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Title } from './Text';
+
+type Props = {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  testID?: string;
+  children: ReactNode;
+};
+
+export function Sheet({ title, onClose, footer, testID, children }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View className="flex-1 justify-end bg-ink/50">
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        <View
+          testID={testID}
+          style={{ paddingBottom: bottom + 16 }}
+          className="max-h-[88%] w-full max-w-xl gap-3 self-center rounded-t-2xl border-2 border-b-0 border-ink bg-sand p-4"
+        >
+          <View className="flex-row items-center gap-2">
+            <Title className="flex-1">{title}</Title>
+            <Button iconOnly icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView tabIndex={0} contentContainerClassName="gap-2">
+            {children}
+          </ScrollView>
+          {footer}
+        </View>
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,9 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { Button } from './Button';
+
+/** React Navigation's arrow is only 30 points wide in a browser. */
+export const backControl = (goBack: () => void): NativeStackNavigationOptions => ({
+  headerLeft: () => (
+    <Button iconOnly icon="arrow-back" label="Back" className="ml-3 mr-1" onPress={goBack} />
+  ),
+});

@@ -1,0 +1,75 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { calendarDays, phaseName, type CalendarDay } from '@/utils/astronomy';
+import type { Point } from '@/utils/geography';
+import { calendarDate, daySpan, dayText, type CalendarDate } from '@/utils/time';
+import { Fishes, Icon } from '../Icon';
+import { MoonIcon } from '../MoonIcon';
+import { Text, Title } from '../Text';
+
+type Props = Point & {
+  /** The month's first day. */
+  first: CalendarDate;
+  today: CalendarDate;
+  planned: Set<CalendarDate>;
+  onOpen: (date: CalendarDate) => void;
+};
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const COLUMN = { width: '14.285%' } as const;
+
+export const dayPhaseName = ({ syzygy, moonPhase }: CalendarDay): string =>
+  phaseName(syzygy ? Number(syzygy.kind === 'full') / 2 : moonPhase);
+
+export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): ReactElement {
+  const { start } = daySpan(first);
+  const days = calendarDays(
+    { lat, lon },
+    eachDayOfInterval({ start, end: endOfMonth(start) }).map(calendarDate),
+  );
+  const blanks = (new Date(start).getDay() + 6) % 7;
+  return (
+    <View className="overflow-hidden rounded-2xl border-2 border-ink bg-sand pb-2">
+      <Title className="px-3 pb-1 pt-2">{format(start, 'MMMM yyyy')}</Title>
+      <View className="flex-row flex-wrap">
+        {WEEKDAYS.map((name) => (
+          <Text
+            key={name}
+            aria-hidden
+            size="tiny"
+            tone="slate"
+            maxFontSizeMultiplier={1.3}
+            style={COLUMN}
+            className="pb-1 text-center"
+          >
+            {name}
+          </Text>
+        ))}
+        <View style={{ width: `${14.285 * blanks}%` }} />
+        {days.map((day) => (
+          <Pressable
+            key={day.date}
+            testID={`day-${day.date}`}
+            role="button"
+            aria-label={`${dayText(day.start)}, ${dayPhaseName(day)}, ${day.rating} of 4 fish${planned.has(day.date) ? ', has a plan' : ''}`}
+            onPress={() => onOpen(day.date)}
+            style={COLUMN}
+            className={`items-center gap-0.5 rounded-lg border-2 py-0.5 active:opacity-60 ${day.date === today ? 'border-ink bg-white' : 'border-transparent'}`}
+          >
+            <View className="flex-row items-center">
+              <Text size="small" strong={day.date >= today} maxFontSizeMultiplier={1.3}>
+                {Number(day.date.slice(8))}
+              </Text>
+              {planned.has(day.date) && <Icon name="bookmark" size={12} tone="alarm" />}
+            </View>
+            <MoonIcon phase={day.moonPhase} lat={lat} />
+            <Fishes stacked count={day.rating} />
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+
+export function Shortcut({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="min-w-16 grow items-center rounded-xl border-2 border-ink bg-white px-1 py-2 active:opacity-60"
+    >
+      <Icon name={icon} size={24} />
+      <Text size="tiny" strong>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
+import { useCatches, useSpots } from '@/context/logbook';
+import { rankBaits, suggestBaits } from '@/utils/baits';
+import { Text } from '../Text';
+import { TextField, type Bound } from './fields';
+
+/** Suggests the baits of earlier spots and catches, most used first. */
+export function BaitField<Fields extends FieldValues>(bound: Bound<Fields>): ReactElement {
+  const {
+    field: { value, onChange },
+  } = useController(bound);
+  const spots = useSpots().items;
+  const catches = useCatches().items;
+  const ranked = rankBaits(spots, catches);
+  const suggestions = suggestBaits(ranked, value);
+  return (
+    <View className="gap-1.5">
+      <TextField {...bound} />
+      {suggestions.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {suggestions.map((bait) => (
+            <Pressable
+              key={bait}
+              role="button"
+              aria-label={`Use ${bait}`}
+              onPress={() => onChange(bait)}
+              className="min-h-11 max-w-full justify-center rounded-full border border-ink bg-white px-4 active:opacity-60"
+            >
+              <Text size="small" numberOfLines={1}>
+                {bait}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

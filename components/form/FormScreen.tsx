@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Confirm } from '../Confirm';
+import { Notice } from '../Notice';
+import type { Entry } from './useEntryForm';
+
+type Props = { entry: Entry; saveLabel: string; saveID: string; children: ReactNode };
+
+/** Room above the keyboard for the Save bar and the message under the focused field. */
+const KEYBOARD_CLEARANCE = 130;
+
+/** Fields that scroll clear of the keyboard, Save riding on top of it, and a question before leaving. */
+export function FormScreen({ entry, saveLabel, saveID, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(entry.changed && !entry.finished, ({ data }) => setLeaving(data.action));
+
+  return (
+    <View className="flex-1">
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ padding: 12, paddingTop: 4 }}
+      >
+        <Card className="w-full max-w-xl self-center">
+          <View className="gap-3">{children}</View>
+        </Card>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <View
+          style={{ paddingBottom: bottom + 8 }}
+          className="w-full max-w-xl gap-2 self-center bg-lagoon px-3 pt-2"
+        >
+          <Notice
+            alarm
+            testID="save-problem"
+            text={entry.problem && `Not saved. ${entry.problem} What you typed is still here.`}
+          />
+          <Button
+            testID={saveID}
+            kind="main"
+            label={saveLabel}
+            busy={entry.busy}
+            onPress={entry.submit}
+          />
+        </View>
+      </KeyboardStickyView>
+      {leaving && (
+        <Confirm
+          title="Discard your changes?"
+          text="What you entered has not been saved."
+          yes="Discard"
+          no="Keep editing"
+          onYes={async () => {
+            setLeaving(null);
+            navigation.dispatch(leaving);
+          }}
+          onNo={() => setLeaving(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { Labelled } from '../Field';
+import { SpotSelect } from '../spots/SpotSelect';
+import type { Bound } from './fields';
+
+export function SpotField<Text extends FieldValues>({
+  control,
+  name,
+  label,
+  testID,
+}: Bound<Text>): ReactElement {
+  const {
+    field: { value, onChange },
+  } = useController({ control, name });
+  return (
+    <Labelled label={label}>
+      <SpotSelect label={label} none="No spot" testID={testID} value={value} onChange={onChange} />
+    </Labelled>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { usePreferences } from '@/context/launcher';
+import { LIMITS } from '@/utils/forms/fields';
+import { unitSymbol, type Quantity } from '@/utils/units';
+import { DateInput } from '../DateInput';
+import { Input, Labelled, type InputProps } from '../Field';
+import { Select, type SelectProps } from '../Select';
+
+export type Bound<Text extends FieldValues> = {
+  control: Control<Text>;
+  name: Path<Text>;
+  label: string;
+  testID: string;
+};
+
+type TextFieldProps<Text extends FieldValues> = Bound<Text> &
+  Omit<InputProps, 'onChangeText' | 'onBlur'> & {
+    /** Sees the text after a paste and on blur, when it is likely to be complete. */
+    onSettle?: (text: string) => void;
+  };
+
+/** Text well past every limit is not even laid out, which could freeze the screen. */
+const MOST_PASTED = 5 * LIMITS.notes;
+
+export function TextField<Text extends FieldValues>({
+  control,
+  name,
+  onSettle,
+  className,
+  ...input
+}: TextFieldProps<Text>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [refused, setRefused] = useState(false);
+
+  function change(text: string): void {
+    setRefused(text.length > MOST_PASTED);
+    if (text.length > MOST_PASTED) return;
+    onChange(text);
+    const typed = Math.abs(text.length - value.length) === 1;
+    if (!typed) onSettle?.(text);
+  }
+
+  const message = refused ? 'That text is far too long, and was not pasted.' : error?.message;
+  return (
+    <Labelled label={input.label} error={message} testID={input.testID} className={className}>
+      <Input
+        {...input}
+        ref={ref}
+        value={value}
+        invalid={!!message}
+        onChangeText={change}
+        onBlur={() => {
+          onSettle?.(value);
+          onBlur();
+        }}
+      />
+    </Labelled>
+  );
+}
+
+export function MeasureField<Text extends FieldValues>({
+  quantity,
+  label,
+  ...field
+}: TextFieldProps<Text> & { quantity: Quantity }): ReactElement {
+  const { units } = usePreferences();
+  return (
+    <TextField<Text>
+      keyboardType="decimal-pad"
+      {...field}
+      label={`${label} (${unitSymbol(quantity, units)})`}
+    />
+  );
+}
+
+export function SelectField<Text extends FieldValues>({
+  control,
+  name,
+  ...select
+}: Bound<Text> & Pick<SelectProps<string>, 'choices'>): ReactElement {
+  const {
+    field: { value, onChange },
+  } = useController({ control, name });
+  return (
+    <Labelled label={select.label}>
+      <Select {...select} value={value} onChange={onChange} />
+    </Labelled>
+  );
+}
+
+export function DateField<Text extends FieldValues>({
+  control,
+  name,
+  ...input
+}: Bound<Text> & { withTime?: boolean }): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Labelled label={input.label} error={error?.message} testID={input.testID}>
+      <DateInput {...input} value={value} onChange={onChange} />
+    </Labelled>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useNow, usePreferences } from '@/context/launcher';
+import { useLogbook, useWhereabouts } from '@/context/logbook';
+import { useTask } from '@/context/useTask';
+import { hasMapProvider } from '@/services/mapProvider';
+import { isPresent } from '@/utils/geography';
+import { MAX_ZOOM, MIN_ZOOM, SPOT_ZOOM } from '@/utils/map/viewport';
+import { clamp } from '@/utils/numbers';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { GridMap } from './grid/GridMap';
+import { ProviderMap } from './ProviderMap';
+import { ScaleBar } from './ScaleBar';
+import { StyleButton } from './StyleButton';
+import type { SurfaceProps } from './surface';
+import type { MapView } from './useMapView';
+import { useSurfaceChoice } from './useSurfaceChoice';
+
+type Props = Pick<SurfaceProps, 'pins' | 'onTap' | 'onLongPress'> & {
+  map: MapView;
+  testID: string;
+  /** More buttons for the column at the side. */
+  controls?: ReactNode;
+  top?: ReactNode;
+  bottom?: ReactNode;
+};
+
+/** Whichever surface applies, under the buttons that every map has. */
+export function MapCanvas({
+  map,
+  testID,
+  controls,
+  top,
+  bottom,
+  ...handlers
+}: Props): ReactElement {
+  const { view, goal, size, setSize, moveTo, onViewChange } = map;
+  const { locator } = useLogbook();
+  const { fix } = useWhereabouts();
+  const now = useNow();
+  const { provider, fallback, onLoaded, retry } = useSurfaceChoice();
+  const { mapStyle } = usePreferences();
+  const locating = useTask();
+
+  const surface = view &&
+    size && {
+      ...handlers,
+      view,
+      goal,
+      size,
+      onViewChange,
+      fix,
+      fixIsPresent: !!fix && isPresent(fix, now),
+    };
+  const zoomBy = (levels: number): void => {
+    if (view) moveTo({ ...view, zoom: clamp(view.zoom + levels, MIN_ZOOM, MAX_ZOOM) });
+  };
+  async function goToPosition(): Promise<void> {
+    const here = await locator.presentFix();
+    if ('error' in here) throw new Error(here.error);
+    moveTo({
+      lat: here.value.lat,
+      lon: here.value.lon,
+      zoom: Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1),
+    });
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden border-y-2 border-ink bg-shallows">
+      <View
+        testID={testID}
+        className="flex-1"
+        // A hidden tab is laid out at no size.
+        onLayout={({
+          nativeEvent: {
+            layout: { width, height },
+          },
+        }) => width > 0 && height > 0 && setSize({ width, height })}
+      >
+        {surface &&
+          (provider ? (
+            <ProviderMap {...surface} satellite={mapStyle === 'satellite'} onLoaded={onLoaded} />
+          ) : (
+            <GridMap {...surface} />
+          ))}
+      </View>
+      <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-2">
+        {top}
+        <View pointerEvents="box-none" className="flex-1 flex-row justify-between gap-2 pt-3">
+          <View pointerEvents="none" className="flex-1 items-start gap-1">
+            {view && <ScaleBar view={view} />}
+            {fallback && (
+              <Text size="tiny" strong className="rounded-md bg-white/90 px-1.5 py-1">
+                {fallback}
+              </Text>
+            )}
+          </View>
+          <View pointerEvents="box-none" className="w-24 flex-wrap-reverse content-start gap-1.5">
+            <Button iconOnly icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
+            <Button iconOnly icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
+            <Button
+              iconOnly
+              icon="locate"
+              label="Go to my position"
+              busy={locating.busy}
+              onPress={() => locating.run(goToPosition)}
+            />
+            {controls}
+            {hasMapProvider() && <StyleButton onChosen={retry} />}
+          </View>
+        </View>
+        <Notice alarm text={locating.problem} onDismiss={locating.dismiss} />
+        {bottom}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { NAME_WIDTH, PIN_SIZE, type Pin } from '@/utils/map/pins';
+import { Icon } from '../Icon';
+import { FONTS, palette } from '../theme';
+
+// Plain styles rather than classes, since a hundred of these can mount in one frame.
+
+export type PinLook = Pick<Pin, 'count' | 'name' | 'named' | 'selected'>;
+
+export const pinLabel = ({ name, count }: PinLook): string => name ?? `${count} spots`;
+
+/** A marker's disc and name. The name hangs outside the parent's box, to the right of the disc. */
+export function PinFace({ count, name, named, selected }: PinLook): ReactElement {
+  if (name === null) {
+    return (
+      <View style={[styles.disc, styles.cluster]}>
+        <Text allowFontScaling={false} style={styles.text}>
+          {count < 1000 ? count : `${Math.floor(count / 100) / 10}k`}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={[styles.disc, selected ? styles.selected : styles.spot]}>
+        <Icon name="fish" size={selected ? 24 : 18} tone="white" />
+      </View>
+      {named && (
+        <View style={styles.nameBox}>
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, styles.name]}>
+            {name}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+export function PositionDot({ present }: { present: boolean }): ReactElement {
+  return <View style={[styles.dot, present ? styles.present : styles.remembered]} />;
+}
+
+export const DOT_SIZE = 20;
+export const ACCURACY_FILL = `${palette.deep}22`;
+
+const disc = (size: number): object => ({
+  width: size,
+  height: size,
+  margin: (PIN_SIZE - size) / 2,
+});
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: PIN_SIZE / 2,
+    borderWidth: 2,
+  },
+  spot: { ...disc(32), backgroundColor: palette.ink, borderColor: palette.white },
+  selected: {
+    ...disc(PIN_SIZE),
+    backgroundColor: palette.alarm,
+    borderColor: palette.white,
+    borderWidth: 3,
+  },
+  cluster: { ...disc(40), backgroundColor: palette.sand, borderColor: palette.ink },
+  text: { fontFamily: FONTS.strong, fontSize: 13, color: palette.ink },
+  nameBox: {
+    position: 'absolute',
+    left: PIN_SIZE,
+    width: NAME_WIDTH,
+    height: PIN_SIZE,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
+  name: {
+    maxWidth: NAME_WIDTH,
+    backgroundColor: palette.white,
+    borderRadius: 6,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    overflow: 'hidden',
+  },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 3 },
+  present: { backgroundColor: palette.deep, borderColor: palette.white },
+  remembered: { backgroundColor: palette.white, borderColor: palette.slate },
+});

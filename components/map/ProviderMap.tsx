@@ -1,0 +1,125 @@
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { Circle, Marker, type LatLng, type MapMarkerProps } from 'react-native-maps';
+import type { Point } from '@/utils/geography';
+import { NAME_WIDTH, PIN_SIZE, pinUnder, type Pin } from '@/utils/map/pins';
+import { fromRegion, offsetOf, toRegion } from '@/utils/map/viewport';
+import { palette } from '../theme';
+import { ACCURACY_FILL, PinFace, pinLabel, PositionDot } from './PinFace';
+import type { ProviderProps } from './surface';
+import { useGoal } from './useGoal';
+
+const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
+const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lon: longitude });
+
+/** Google's map paints a marker's view into a picture on every frame, until it is told to stop. */
+function StillMarker(props: MapMarkerProps & { children: ReactNode }): ReactElement {
+  const [painting, setPainting] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setPainting(false), 500);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker anchor={{ x: 0.5, y: 0.5 }} tracksViewChanges={painting} {...props} />;
+}
+
+function PinMarker({ pin, onPress }: { pin: Pin; onPress: () => void }): ReactElement {
+  const width = PIN_SIZE + (pin.named ? NAME_WIDTH : 0);
+  return (
+    <StillMarker
+      testID={pin.name === null ? 'spot-cluster' : 'spot-marker'}
+      accessibilityLabel={pinLabel(pin)}
+      coordinate={toLatLng(pin)}
+      // The disc, not the disc and its name, sits on the spot. Google reads one, and Apple the other.
+      anchor={{ x: PIN_SIZE / 2 / width, y: 0.5 }}
+      centerOffset={{ x: (width - PIN_SIZE) / 2, y: 0 }}
+      zIndex={pin.selected ? 2 : 1}
+      stopPropagation
+      onPress={onPress}
+    >
+      <View collapsable={false} style={{ width, height: PIN_SIZE }}>
+        <PinFace {...pin} />
+      </View>
+    </StillMarker>
+  );
+}
+
+/** Google's map on Android, and Apple's on iOS. */
+export function ProviderMap({
+  view,
+  goal,
+  size,
+  pins,
+  fix,
+  fixIsPresent,
+  satellite,
+  onViewChange,
+  onTap,
+  onLongPress,
+  onLoaded,
+}: ProviderProps): ReactElement {
+  const map = useRef<MapView>(null);
+  const [initialRegion] = useState(() => toRegion(view, size));
+  const [ready, setReady] = useState(false);
+  useGoal(goal, (target) => map.current?.animateToRegion(toRegion(target, size), 250));
+
+  function onMapReady(): void {
+    setReady(true);
+    // A move asked for before now was dropped.
+    if (goal) map.current?.animateToRegion(toRegion(view, size), 1);
+    // Apple's map never reports that its tiles have loaded, so being ready has to do.
+    if (Platform.OS === 'ios') onLoaded();
+  }
+
+  return (
+    <MapView
+      ref={map}
+      testID="map-provider"
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      mapType={satellite ? 'satellite' : 'standard'}
+      userInterfaceStyle="light"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      moveOnMarkerPress={false}
+      // The toolbar would hand the tapped spot to the Google Maps app.
+      toolbarEnabled={false}
+      onMapReady={onMapReady}
+      onMapLoaded={onLoaded}
+      onRegionChangeComplete={(region) => ready && onViewChange(fromRegion(region, size), true)}
+      onLongPress={({ nativeEvent }) => onLongPress(toPoint(nativeEvent.coordinate))}
+      onPress={({ nativeEvent }) => {
+        // A tap on a marker can reach the map as well, and must not undo the selection.
+        const onMarker =
+          nativeEvent.action === 'marker-press' ||
+          pinUnder(offsetOf(toPoint(nativeEvent.coordinate), view), pins, view);
+        if (!onMarker) onTap(null);
+      }}
+    >
+      {fix && (
+        <Circle
+          center={toLatLng(fix)}
+          radius={fix.accuracyM ?? 0}
+          fillColor={ACCURACY_FILL}
+          strokeColor={palette.deep}
+        />
+      )}
+      {fix && (
+        <StillMarker
+          key={`position ${fixIsPresent}`}
+          testID="map-position"
+          coordinate={toLatLng(fix)}
+        >
+          <PositionDot present={fixIsPresent} />
+        </StillMarker>
+      )}
+      {pins.map((pin) => (
+        // A still marker is repainted by mounting it anew, so its look is part of its key.
+        <PinMarker
+          key={[pin.key, pin.count, pin.named && pin.name, pin.selected].join()}
+          pin={pin}
+          onPress={() => onTap(pin)}
+        />
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { degreeLines } from '@/utils/map/graticule';
+import { palette } from '../../theme';
+import { drawnArea, type SurfaceProps } from '../surface';
+import { DegreeLine } from './DegreeLine';
+import { GridPin, GridPosition } from './GridMarks';
+import { Layer } from './layers';
+import { useCamera } from './useCamera';
+import { useWheel } from './useWheel';
+
+const SURFACE = { flex: 1, overflow: 'hidden', backgroundColor: palette.shallows } as const;
+
+/** The map that needs no network: degree lines, markers and the position. */
+export function GridMap(props: SurfaceProps): ReactElement {
+  const { view, size, pins, fix, fixIsPresent, onTap } = props;
+  const { frame, drag, gesture, zoomAt } = useCamera(props);
+  const surface = useRef<View>(null);
+  useWheel(surface, zoomAt);
+
+  // One handler for good, so that markers which have not changed are not drawn again.
+  const latest = useRef({ pins, onTap });
+  useEffect(() => {
+    latest.current = { pins, onTap };
+  });
+  const activate = (id: string): void =>
+    latest.current.onTap(latest.current.pins.find(({ key }) => key === id) ?? null);
+
+  const { meridians, parallels } = degreeLines(view, drawnArea(size));
+  return (
+    <GestureDetector gesture={gesture}>
+      <View ref={surface} testID="map-grid" collapsable={false} style={SURFACE}>
+        <Layer drag={drag} along="x">
+          {meridians.map((line) => (
+            <DegreeLine key={line.label} meridian frame={frame} length={size.height} {...line} />
+          ))}
+        </Layer>
+        <Layer drag={drag} along="y">
+          {parallels.map((line) => (
+            <DegreeLine key={line.label} frame={frame} length={size.width} {...line} />
+          ))}
+        </Layer>
+        <Layer drag={drag} along="both">
+          {fix && <GridPosition frame={frame} fix={fix} present={fixIsPresent} />}
+          {pins.map(({ key, spots: _, ...pin }) => (
+            <GridPin key={key} id={key} frame={frame} onActivate={activate} {...pin} />
+          ))}
+        </Layer>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,89 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { Fix, Point } from '@/utils/geography';
+import { PIN_SIZE } from '@/utils/map/pins';
+import { metresPerPoint, project } from '@/utils/map/viewport';
+import { palette } from '../../theme';
+import { ACCURACY_FILL, DOT_SIZE, PinFace, pinLabel, PositionDot, type PinLook } from '../PinFace';
+import { Placed } from './layers';
+import type { Camera } from './useCamera';
+
+type PinProps = PinLook &
+  Point & { id: string; frame: Camera['frame']; onActivate: (id: string) => void };
+
+const ACTIVATE = [{ name: 'activate' }];
+
+/** Fingers are matched to markers by the surface, so a drag or long press can begin on one. */
+export const GridPin = memo(function GridPin({
+  id,
+  frame,
+  lat,
+  lon,
+  onActivate,
+  ...look
+}: PinProps): ReactElement {
+  return (
+    <Placed
+      frame={frame}
+      {...project({ lat, lon })}
+      style={styles.pin}
+      testID={look.name === null ? 'spot-cluster' : 'spot-marker'}
+      accessible
+      role="button"
+      aria-label={pinLabel(look)}
+      accessibilityActions={ACTIVATE}
+      onAccessibilityAction={() => onActivate(id)}
+    >
+      <PinFace {...look} />
+    </Placed>
+  );
+});
+
+type PositionProps = { frame: Camera['frame']; fix: Fix; present: boolean };
+
+/** Wider than this, the circle covers the screen anyway. */
+const WIDEST_CIRCLE = 3000;
+
+export function GridPosition({ frame, fix, present }: PositionProps): ReactElement {
+  const acrossAtZoomZero = (2 * (fix.accuracyM ?? 0)) / metresPerPoint({ ...fix, zoom: 0 });
+  const circle = useAnimatedStyle(() => {
+    const across = Math.min(WIDEST_CIRCLE, acrossAtZoomZero * 2 ** frame.get().zoom);
+    const corner = (DOT_SIZE - across) / 2;
+    return { width: across, height: across, borderRadius: across / 2, left: corner, top: corner };
+  });
+  return (
+    <Placed
+      frame={frame}
+      {...project(fix)}
+      style={styles.position}
+      testID="map-position"
+      accessible
+      role="img"
+      aria-label={present ? 'Your position' : 'Your last known position'}
+    >
+      <Animated.View testID="map-accuracy" style={[styles.accuracy, circle]} />
+      <PositionDot present={present} />
+    </Placed>
+  );
+}
+
+const centred = (size: number): ViewStyle => ({
+  position: 'absolute',
+  left: '50%',
+  top: '50%',
+  width: size,
+  height: size,
+  margin: -size / 2,
+});
+
+const styles = StyleSheet.create({
+  pin: centred(PIN_SIZE),
+  position: { ...centred(DOT_SIZE), pointerEvents: 'none' },
+  accuracy: {
+    position: 'absolute',
+    backgroundColor: ACCURACY_FILL,
+    borderColor: palette.deep,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,140 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { pinUnder } from '@/utils/map/pins';
+import {
+  MAX_ZOOM,
+  MIN_ZOOM,
+  pointAt,
+  project,
+  TILE,
+  unproject,
+  type Viewport,
+  type XY,
+} from '@/utils/map/viewport';
+import { OVERSCAN, type SurfaceProps } from '../surface';
+import { useGoal } from '../useGoal';
+
+/** A place on the unit square, and a zoom. */
+export type Frame = XY & { zoom: number };
+
+/**
+ * The grid's camera, which lives on the UI thread. Everything is placed relative to `frame`, and a
+ * drag changes only `drag`, so that it moves three layers instead of every marker.
+ */
+export type Camera = {
+  frame: SharedValue<Frame>;
+  drag: SharedValue<XY>;
+  gesture: ComposedGesture;
+  /** By `levels` of zoom, around a point measured from the surface's corner. */
+  zoomAt: (levels: number, at: XY) => void;
+};
+
+const STILL = { x: 0, y: 0 };
+
+const toFrame = (view: Viewport): Frame => ({ ...project(view), zoom: view.zoom });
+const toView = (frame: Frame): Viewport => ({ ...unproject(frame), zoom: frame.zoom });
+
+/** The frame after a drag and then a zoom that keeps `focus`, measured from the middle, in place. */
+function moved({ x, y, zoom }: Frame, drag: XY, levels = 0, focus: XY = { x: 0, y: 0 }): Frame {
+  'worklet';
+  const next = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom + levels));
+  const [before, after] = [TILE * 2 ** zoom, TILE * 2 ** next];
+  const east = x + (focus.x - drag.x) / before - focus.x / after;
+  const south = y + (focus.y - drag.y) / before - focus.y / after;
+  return { x: east - Math.floor(east), y: Math.min(1, Math.max(0, south)), zoom: next };
+}
+
+export function useCamera({
+  view,
+  goal,
+  size,
+  pins,
+  onViewChange,
+  onTap,
+  onLongPress,
+}: SurfaceProps): Camera {
+  const frame = useSharedValue(toFrame(view));
+  const drag = useSharedValue(STILL);
+  const reported = useSharedValue(toFrame(view));
+  const { width, height } = size;
+
+  const onFrame = (current: Frame, settled: boolean): void =>
+    onViewChange(toView(current), settled);
+  const onTapAt = (current: Frame, finger: XY): void =>
+    onTap(pinUnder(finger, pins, toView(current)));
+  const onHoldAt = (current: Frame, finger: XY): void =>
+    onLongPress(pointAt(finger, toView(current)));
+
+  const fromMiddle = ({ x, y }: XY): XY => {
+    'worklet';
+    return { x: x - width / 2, y: y - height / 2 };
+  };
+  const rebase = (levels: number, focus: XY): void => {
+    'worklet';
+    frame.set(moved(frame.get(), drag.get(), levels, focus));
+    drag.set(STILL);
+  };
+  /** React hears of a move only when new markers are about to come into view, and at its end. */
+  const report = (settled: boolean): void => {
+    'worklet';
+    const [current, last] = [moved(frame.get(), drag.get()), reported.get()];
+    const travel =
+      Math.max(Math.abs(current.x - last.x), Math.abs(current.y - last.y)) *
+      TILE *
+      2 ** current.zoom;
+    if (!settled && travel < OVERSCAN * 0.8 && Math.abs(current.zoom - last.zoom) < 0.3) return;
+    reported.set(current);
+    scheduleOnRN(onFrame, current, settled);
+  };
+  const settle = (): void => {
+    'worklet';
+    rebase(0, STILL);
+    report(true);
+  };
+
+  useGoal(goal, (target) => {
+    const [from, to] = [frame.get(), toFrame(target)];
+    const near =
+      Math.hypot(to.x - from.x, to.y - from.y) * TILE * 2 ** from.zoom < height &&
+      Math.abs(to.zoom - from.zoom) <= 2;
+    drag.set(STILL);
+    reported.set(to);
+    frame.set(near ? withTiming(to, { duration: 180 }) : to);
+  });
+
+  const pan = Gesture.Pan()
+    .minDistance(6)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { x, y } = drag.get();
+      drag.set({ x: x + changeX, y: y + changeY });
+      // With most of the world in view, markers must change sides as it turns.
+      if (Math.abs(x) > 0.05 * TILE * 2 ** frame.get().zoom) rebase(0, STILL);
+      report(false);
+    })
+    .onEnd(settle);
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      if (scaleChange > 0) rebase(Math.log2(scaleChange), fromMiddle({ x: focalX, y: focalY }));
+      report(false);
+    })
+    .onEnd(settle);
+  const hold = Gesture.LongPress()
+    .minDuration(450)
+    .onStart((finger) => scheduleOnRN(onHoldAt, frame.get(), fromMiddle(finger)));
+  const tap = Gesture.Tap().onEnd((finger, success) => {
+    if (success) scheduleOnRN(onTapAt, frame.get(), fromMiddle(finger));
+  });
+
+  function zoomAt(levels: number, at: XY): void {
+    rebase(levels, fromMiddle(at));
+    report(true);
+  }
+  return {
+    frame,
+    drag,
+    zoomAt,
+    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), hold, tap),
+  };
+}

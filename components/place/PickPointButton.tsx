@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { useForecast, useLogbook } from '@/context/logbook';
+import { Button } from '../Button';
+import { PointPicker } from '../map/PointPicker';
+
+/** Sets the manual point that the forecast uses. */
+export function PickPointButton({ onPicked }: { onPicked?: () => void }): ReactElement {
+  const { places } = useLogbook();
+  const { place } = useForecast();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        testID="place-pick"
+        icon="map-outline"
+        label="Pick a point on the map"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PointPicker
+          title="Where do you fish?"
+          start={place}
+          onPick={(point) => places.pick(point).then(onPicked)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

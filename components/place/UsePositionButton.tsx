@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useLogbook } from '@/context/logbook';
+import { useTask } from '@/context/useTask';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+type Props = {
+  kind?: 'main' | 'plain';
+  testID?: string;
+  onLocated?: () => void;
+  onFailed?: () => void;
+};
+
+/** Asks for location, and makes the forecast follow it. */
+export function UsePositionButton({
+  kind,
+  testID = 'place-locate',
+  onLocated,
+  onFailed,
+}: Props): ReactElement {
+  const { locator, places } = useLogbook();
+  const task = useTask();
+
+  async function locate(): Promise<void> {
+    await places.choose({ kind: 'position' });
+    const fix = await locator.locate({ ask: true });
+    if ('value' in fix) return onLocated?.();
+    onFailed?.();
+    throw new Error(`${fix.error} You can pick a point on the map instead.`);
+  }
+  return (
+    <>
+      <Button
+        testID={testID}
+        kind={kind}
+        icon="locate"
+        label={task.busy ? 'Finding your position…' : 'Use my position'}
+        busy={task.busy}
+        onPress={() => task.run(locate)}
+      />
+      <Notice alarm text={task.problem} />
+    </>
+  );
+}

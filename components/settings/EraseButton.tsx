@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useLauncher } from '@/context/launcher';
+import { DeleteButton } from '../DeleteButton';
+
+export function EraseButton(): ReactElement {
+  const launcher = useLauncher();
+  return (
+    <DeleteButton
+      testID="erase-all"
+      label="Erase all data"
+      question="Erase everything?"
+      consequence="Every spot, catch, photo, plan and setting on this device is deleted, with the key that opens them. There is no copy anywhere, and no undo."
+      onConfirm={() => launcher.erase()}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Heading, Text } from '../Text';
+
+export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="gap-1.5 pb-1">
+      <Heading className="px-1">{title}</Heading>
+      <View className="gap-2 rounded-2xl bg-mist px-4 py-3">{children}</View>
+    </View>
+  );
+}
+
+export function LinkRow({
+  label,
+  value,
+  onPress,
+}: {
+  label: string;
+  value: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+    >
+      <Text strong className="flex-1">
+        {label}
+      </Text>
+      <Text size="small" tone="slate">
+        {value}
+      </Text>
+      <Icon name="chevron-forward" size={18} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Switch, View } from 'react-native';
+import { useLauncher, useNow, usePreferences } from '@/context/launcher';
+import { useLoaded } from '@/context/useLoaded';
+import { useTask } from '@/context/useTask';
+import { hasDeviceLock } from '@/services/lock/lock';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { palette } from '../theme';
+
+export function LockRow(): ReactElement {
+  const { lock } = useLauncher();
+  const { lockEnabled } = usePreferences();
+  // Asked again each minute, for the user who goes to set a screen lock and comes back.
+  const unavailable = useLoaded(useNow(), hasDeviceLock) === false;
+  const task = useTask();
+  return (
+    <>
+      <View className="min-h-11 flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text strong>App lock</Text>
+          <Text size="small" tone="slate">
+            {unavailable
+              ? 'Off, because this device has no screen lock that the app can use.'
+              : 'Ask for your fingerprint, face or PIN on opening, and after a minute away.'}
+          </Text>
+        </View>
+        <Switch
+          testID="lock-switch"
+          aria-label="App lock"
+          value={lockEnabled && !unavailable}
+          disabled={unavailable}
+          trackColor={{ true: palette.ink, false: palette.slate }}
+          thumbColor={palette.white}
+          onValueChange={(on) => task.run(() => lock.turn(on))}
+        />
+      </View>
+      <Notice alarm text={task.problem && `The lock was not changed. ${task.problem}`} />
+    </>
+  );
+}

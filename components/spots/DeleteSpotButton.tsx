@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useLogbook } from '@/context/logbook';
+import { useLoaded } from '@/context/useLoaded';
+import { countLinks } from '@/services/storage/spotRemoval';
+import type { Spot } from '@/utils/records';
+import { counted } from '@/utils/text';
+import { Button } from '../Button';
+import { Confirm } from '../Confirm';
+
+type Props = { spot: Spot; testID: string; className?: string; onDeleted?: () => void };
+
+function Question({
+  spot,
+  onDeleted,
+  onNo,
+}: Pick<Props, 'spot' | 'onDeleted'> & { onNo: () => void }): ReactElement | null {
+  const { vault, undo } = useLogbook();
+  const links = useLoaded(spot.id, () => countLinks(vault, spot.id));
+  if (links === undefined) return null;
+  const linked = links
+    ? counted(links.catches, 'catch', 'catches') +
+      (links.plans > 0 ? ` and ${counted(links.plans, 'plan')}` : '')
+    : 'Its catches and plans';
+  const effect =
+    links && links.catches + links.plans === 0
+      ? 'No catches are linked to it.'
+      : `${linked} will stay, but lose this spot.`;
+  return (
+    <Confirm
+      title={`Delete “${spot.name}”?`}
+      text={`${effect} You can undo this for 10 seconds.`}
+      yes="Delete spot"
+      onYes={() => undo.remove(spot).then(onDeleted)}
+      onNo={onNo}
+    />
+  );
+}
+
+export function DeleteSpotButton({ spot, onDeleted, ...button }: Props): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button {...button} kind="danger" label="Delete" onPress={() => setAsking(true)} />
+      {asking && <Question spot={spot} onDeleted={onDeleted} onNo={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { usePreferences } from '@/context/launcher';
+import { useSpots, useWhereabouts } from '@/context/logbook';
+import { orNone } from '@/utils/choices';
+import { sortSpots, spotChoices } from '@/utils/spotList';
+import { counted } from '@/utils/text';
+import { SearchInput } from '../Field';
+import { Select, type SelectProps } from '../Select';
+import { Text } from '../Text';
+
+type Props = Omit<SelectProps<string>, 'choices'> & { none: string };
+
+const SEARCH_FROM = 12;
+
+/** Picks a spot, nearest first. With many spots, a search narrows the picker. */
+export function SpotSelect({ none, ...select }: Props): ReactElement {
+  const { units } = usePreferences();
+  const { fix } = useWhereabouts();
+  const spots = useSpots().items;
+  const [query, setQuery] = useState('');
+  const sorted = sortSpots(spots, fix);
+  const { choices, matches } = spotChoices(sorted, query, select.value, fix, units);
+  return (
+    <View className="gap-1.5">
+      <Select {...select} choices={orNone(none, choices)} />
+      {spots.length >= SEARCH_FROM && (
+        <SearchInput
+          label={`Narrow the ${spots.length} spots by name`}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {query.trim() !== '' && (
+        <Text size="small">{counted(matches, 'spot matches', 'spots match')}. Choose above.</Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from '@/context/launcher';
+import { useLogbook } from '@/context/logbook';
+import { useTask } from '@/context/useTask';
+import { Button } from '../Button';
+import { Text } from '../Text';
+
+/** Offers to bring back the spot that was deleted last. */
+export function UndoBar(): ReactElement | null {
+  const { undo } = useLogbook();
+  const last = useStore(undo).removed.at(-1);
+  const task = useTask();
+  if (!last) return null;
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="flex-row items-center gap-3 rounded-2xl bg-ink py-1.5 pl-4 pr-1.5"
+    >
+      <Text tone="white" size="small" className="flex-1">
+        {task.problem ? `Not restored. ${task.problem}` : `Deleted “${last.spot.name}”`}
+      </Text>
+      <Button
+        testID="spot-undo"
+        icon="arrow-undo"
+        label="Undo"
+        busy={task.busy}
+        onPress={() => task.run(() => undo.restore(last))}
+      />
+    </View>
+  );
+}
