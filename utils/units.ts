@@ -17,7 +17,7 @@ const SCALES: Record<Quantity, Record<Units, Scale>> = {
   },
   weight: {
     metric: { symbol: 'kg', decimals: 3 },
-    imperial: { symbol: 'lb', decimals: 2, factor: 1 / 0.45359237 },
+    imperial: { symbol: 'lb', decimals: 3, factor: 1 / 0.45359237 },
   },
   temperature: {
     metric: { symbol: '°C', decimals: 1 },

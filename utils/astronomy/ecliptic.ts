@@ -6,6 +6,7 @@ import { sumDaily } from './waves';
 const J2000 = Date.UTC(2000, 0, 1, 12);
 
 export const TURN = 2 * Math.PI;
+export const LUNATION_DAYS = 29.530589;
 export const ARCSECOND = RADIAN / 3600;
 
 /** Terrestrial time runs about 69 s ahead of the clock. Each second of error moves the Moon 0.5″. */

@@ -34,18 +34,18 @@ export function findPassages(
   last: number,
   report: (passage: Passage, day: number) => void,
 ): void {
-  const { hourAngle, sinDeclination } = track;
+  const { hourAngle, sinDeclination, rate } = track;
   const height = heightAbove(track, lat);
   const tanLat = Math.tan(lat * RADIAN);
-  const rate = hourAngle(first + 0.5) - hourAngle(first - 0.5);
-  const halfTurn = Math.PI / rate;
 
   let turn = Math.floor(hourAngle(first) / Math.PI) - 1;
-  let meridian = first + (turn * Math.PI - hourAngle(first)) / rate;
+
   let before = -Infinity;
   let heightBefore = NaN;
-  for (; before < last; turn++, meridian += halfTurn) {
-    meridian += (turn * Math.PI - hourAngle(meridian)) / rate;
+  let meridian = first + (turn * Math.PI - hourAngle(first)) / rate;
+  for (; before < last; turn++, meridian += Math.PI / rate) {
+    // Each step gains a factor of 100. Three leave no trace of where the range began.
+    for (let step = 0; step < 3; step++) meridian += (turn * Math.PI - hourAngle(meridian)) / rate;
     const upper = (turn & 1) === 0;
     report(upper ? 'upper' : 'lower', meridian);
 

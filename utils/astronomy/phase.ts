@@ -1,7 +1,5 @@
 import type { Span } from '../time';
-import { fromDays, moonLongitudes, sunLongitudes, toDays, TURN } from './ecliptic';
-
-const LUNATION_DAYS = 29.530589;
+import { fromDays, LUNATION_DAYS, moonLongitudes, sunLongitudes, toDays, TURN } from './ecliptic';
 
 /** Turns that the Moon has gained on the Sun, on consecutive days: whole at each new moon. */
 function lunations(firstDay: number, count: number): Float64Array {

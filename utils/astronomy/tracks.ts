@@ -1,5 +1,5 @@
 import { RADIAN } from '../geography';
-import { ARCSECOND, DELTA_T, moonLongitudes, sunLongitudes, TURN } from './ecliptic';
+import { ARCSECOND, DELTA_T, LUNATION_DAYS, moonLongitudes, sunLongitudes, TURN } from './ecliptic';
 import { MOON_DISTANCE, MOON_LATITUDE } from './terms';
 import { sumDaily } from './waves';
 
@@ -7,6 +7,8 @@ import { sumDaily } from './waves';
 export type Track = {
   /** Radians west of the observer's meridian, growing without wrapping. */
   hourAngle: (day: number) => number;
+  /** The hour angle's mean growth in a day. */
+  rate: number;
   sinDeclination: (day: number) => number;
   /** The sine of the centre's geocentric altitude when the upper limb is on the horizon. */
   sinHorizon: (day: number) => number;
@@ -95,11 +97,13 @@ export function tracks(
   return {
     sun: {
       hourAngle: smooth(sunAngle),
+      rate: TURN,
       sinDeclination: smooth(sunSine),
       sinHorizon: () => sunHorizon,
     },
     moon: {
       hourAngle: smooth(moonAngle),
+      rate: TURN * (1 - 1 / LUNATION_DAYS),
       sinDeclination: smooth(moonSine),
       sinHorizon: (day) => {
         const i = day | 0;

@@ -66,7 +66,7 @@ function parseWeb(link: string): Parsed {
   const place = /\/maps\/(?:place|search)\/([^/?@]+)/.exec(link)?.[1];
 
   const pin =
-    matched(decode(link), `!3d${DECIMAL}!4d${DECIMAL}`) ??
+    matched(link.replace(/%21/g, '!'), `!3d${DECIMAL}!4d${DECIMAL}`) ??
     named('mlat', 'mlon') ??
     firstOf(PIN_PARAMETERS) ??
     positionIn(place ? decode(place) : null) ??
@@ -77,7 +77,7 @@ function parseWeb(link: string): Parsed {
   if (place || link.includes('/maps/dir/') || !LATITUDE_FIRST.test(address)) return NO_POSITION;
   return (
     firstOf(VIEW_PARAMETERS) ??
-    matched(decode(link), `/@${DECIMAL},${DECIMAL}`) ??
+    matched(link, `/(?:@|%40)${DECIMAL}(?:,|%2[Cc])${DECIMAL}`) ??
     matched(link, `[#&]map=[\\d.]+/${DECIMAL}/${DECIMAL}`) ??
     NO_POSITION
   );

@@ -1,0 +1,44 @@
+// expo-sqlite's async API over a real SQLite file.
+import { mkdirSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import { device, onDevice } from './state';
+
+export const databasePath = () => onDevice('documents', 'SQLite', 'fishing.db');
+
+/** Runs a statement behind the app's back. */
+export function rawSql(statement, ...values) {
+  const connection = new Sqlite(databasePath());
+  try {
+    const prepared = connection.prepare(statement);
+    return prepared.reader ? prepared.all(...values) : prepared.run(...values);
+  } finally {
+    connection.close();
+  }
+}
+
+/** Lets the database grow no further, so that SQLite itself reports a full disk. */
+export function fillDisk(full = true) {
+  for (const connection of device.connections.filter(({ open }) => open)) {
+    connection.pragma(`max_page_count = ${full ? 1 : 1_000_000}`);
+  }
+}
+
+export async function openDatabaseAsync(name) {
+  mkdirSync(onDevice('documents', 'SQLite'), { recursive: true });
+  const connection = new Sqlite(onDevice('documents', 'SQLite', name));
+  // As in expo-sqlite's build.
+  connection.pragma('foreign_keys = OFF');
+  device.connections.push(connection);
+  const call =
+    (work) =>
+    async (statement, ...values) => {
+      await device.beforeSql?.(statement);
+      return work(statement, values);
+    };
+  return {
+    execAsync: call((statement) => void connection.exec(statement)),
+    runAsync: call((statement, values) => connection.prepare(statement).run(...values)),
+    getAllAsync: call((statement, values) => connection.prepare(statement).all(...values)),
+    closeAsync: async () => void connection.close(),
+  };
+}

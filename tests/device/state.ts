@@ -1,0 +1,47 @@
+// The pretend phone. Only the hardware and the system are faked: its files and databases are real.
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const fresh = () => ({
+  /** Open SQLite connections, and a hook that sees each statement first. */
+  connections: [],
+  beforeSql: null,
+  keystore: { reads: 0, failures: 0, deleteFails: false },
+  location: {
+    enabled: true,
+    granted: true,
+    at: { latitude: 61.4827, longitude: 25.7316, accuracy: 8 },
+    ageMs: 0,
+    silent: false,
+    watchers: new Set(),
+  },
+  lock: { level: 1, answer: { success: true }, prompts: 0 },
+  camera: { granted: true, whileOpen: null },
+  network: { online: true, listeners: new Set() },
+  hiddenInSwitcher: false,
+  mapMoves: [],
+});
+
+export const device = { folder: process.env.DEVICE_FOLDER ?? '', ...fresh() };
+
+export function removeDevice() {
+  device.connections.forEach((connection) => connection.close());
+  if (device.folder) rmSync(device.folder, { recursive: true, force: true });
+}
+
+export function newDevice() {
+  Object.assign(device, fresh(), { folder: mkdtempSync(join(tmpdir(), 'fishing-')) });
+}
+
+export const onDevice = (...path) => join(device.folder, ...path);
+
+export const filesOnDevice = () =>
+  readdirSync(device.folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+
+export const bytesOnDevice = () =>
+  filesOnDevice()
+    .map((file) => readFileSync(file, 'latin1'))
+    .join('\n');

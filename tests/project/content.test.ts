@@ -1,0 +1,76 @@
+import * as v from 'valibot';
+import { GUIDES, SAYINGS, SEASONS, WATER_TYPES } from '@/utils/guides';
+import { findRecipes, RECIPES, SETTINGS } from '@/utils/recipes';
+import { SPECIES } from '@/utils/species';
+
+const text = v.pipe(v.string(), v.nonEmpty());
+const some = (item, least = 1) => v.pipe(v.array(item), v.minLength(least));
+
+test.each([
+  [
+    'species',
+    SPECIES,
+    12,
+    {
+      name: text,
+      group: v.picklist(['predator', 'whitefish']),
+      optimalWaterTempMinC: v.number(),
+      optimalWaterTempMaxC: v.number(),
+      seasonalFactor: v.pipe(
+        v.array(v.pipe(v.number(), v.minValue(0), v.maxValue(1))),
+        v.length(12),
+      ),
+    },
+  ],
+  [
+    'recipes',
+    RECIPES,
+    8,
+    {
+      title: text,
+      setting: v.picklist(SETTINGS),
+      species: some(v.picklist(SPECIES.map(({ id }) => id))),
+      minutes: v.number(),
+      ingredients: some(v.pipe(text, v.regex(/^[\d½¼]/))),
+      steps: some(text, 3),
+    },
+  ],
+  [
+    'guides',
+    GUIDES,
+    16,
+    {
+      title: text,
+      waterType: v.picklist(WATER_TYPES),
+      season: v.picklist(SEASONS),
+      body: v.pipe(text, v.includes('## With a float'), v.includes('## Spinning')),
+    },
+  ],
+  ['sayings', SAYINGS, 2, { kind: v.picklist(['joke', 'proverb']), text }],
+])('the bundled %s fit their type, and their ids are unique', (_, items, least, fields) => {
+  expect(
+    v.safeParse(some(v.strictObject({ id: text, ...fields }), least), items).issues,
+  ).toBeUndefined();
+  expect(new Set(items.map(({ id }) => id)).size).toBe(items.length);
+});
+
+test('the species include pike, perch and carp, each with a real range', () => {
+  expect(SPECIES.map(({ id }) => id)).toEqual(expect.arrayContaining(['pike', 'perch', 'carp']));
+  expect(
+    SPECIES.filter((species) => species.optimalWaterTempMinC >= species.optimalWaterTempMaxC),
+  ).toEqual([]);
+});
+
+test('every water has a guide for every season', () => {
+  expect(new Set(GUIDES.map(({ waterType, season }) => waterType + season)).size).toBe(
+    WATER_TYPES.length * SEASONS.length,
+  );
+});
+
+test('the named recipes are there, and the ceviche begins with freezing', () => {
+  for (const query of ['fish soup', 'baked pike sour cream', 'fish cutlets'])
+    expect(findRecipes(query, '', '')).not.toEqual([]);
+  expect(findRecipes('ceviche', 'camping', 'perch')[0].steps[0]).toMatch(
+    /At home.*freeze.*7 days at −20 °C/,
+  );
+});

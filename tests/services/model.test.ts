@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+import { removeSpot, restoreSpot } from '@/services/storage/spotRemoval';
+import { openVault } from '@/services/storage/vault';
+import { aCatch, aPlan, aSpot } from '../support/records';
+
+const MAKERS = { spots: aSpot, catches: aCatch, plans: aPlan };
+const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
+
+test('1,000 random saves, edits, deletes, undos and restarts agree with a plain model', async () => {
+  const step = fc.record({
+    action: fc.constantFrom(
+      'save',
+      'save',
+      'save',
+      'save',
+      'delete',
+      'delete',
+      'undo',
+      'restart',
+      'load',
+    ),
+    table: fc.constantFrom('spots', 'spots', 'catches', 'plans'),
+    id: fc.nat(9).map(String),
+    link: fc.nat(9).map(String),
+    text: fc.string({ unit: 'grapheme' }),
+  });
+  const model = { spots: new Map(), catches: new Map(), plans: new Map() };
+  const linked = () => [...model.catches.values(), ...model.plans.values()];
+  const undos = [];
+  let [vault, undone] = [await openVault(), 0];
+
+  for (const { action, table, id, link, text } of fc.sample(step, 1000)) {
+    if (action === 'save') {
+      const record = MAKERS[table]({
+        id,
+        notes: text,
+        ...(table !== 'spots' && { spotId: model.spots.has(link) ? link : null }),
+      });
+      await vault[table].save(record);
+      model[table].set(id, { ...record });
+    } else if (action === 'delete' && table !== 'spots') {
+      await vault[table].remove(id);
+      model[table].delete(id);
+    } else if (action === 'delete' && model.spots.has(id)) {
+      const links = ['catches', 'plans'].flatMap((name) =>
+        [...model[name].values()]
+          .filter(({ spotId }) => spotId === id)
+          .map((record) => [name, record.id]),
+      );
+      undos.push({ links, removed: await removeSpot(vault, model.spots.get(id)) });
+      linked()
+        .filter(({ spotId }) => spotId === id)
+        .forEach((record) => (record.spotId = null));
+      model.spots.delete(id);
+    } else if (action === 'undo' && undos.length > 0) {
+      const { links, removed } = undos.pop();
+      await restoreSpot(vault, removed);
+      model.spots.set(removed.spot.id, removed.spot);
+      for (const record of links.map(([name, key]) => model[name].get(key)).filter(Boolean))
+        record.spotId ??= removed.spot.id;
+      undone++;
+    } else if (action === 'restart') {
+      await vault.close();
+      vault = await openVault();
+      undos.length = 0;
+    } else if (action === 'load') {
+      for (const name of Object.keys(model)) {
+        await vault[name].load();
+        expect(byId(vault[name].get().items)).toEqual(byId(model[name].values()));
+      }
+    }
+  }
+  expect(undone).toBeGreaterThan(10);
+});

@@ -1,0 +1,58 @@
+import { HOUR } from '@/utils/time';
+import { weatherCell } from '@/utils/weather/snapshot';
+
+export const aSpot = (fields = {}) => ({
+  id: 'spot',
+  name: 'Reed bay',
+  lat: 61.4827,
+  lon: 25.7316,
+  depthM: 3.5,
+  bottomType: 'weed',
+  bait: 'Worm',
+  notes: null,
+  createdAt: 1,
+  updatedAt: 1,
+  ...fields,
+});
+
+export const aCatch = (fields = {}) => ({
+  id: 'catch',
+  species: 'pike',
+  lengthCm: 60,
+  weightKg: null,
+  photoUri: null,
+  spotId: null,
+  caughtAt: Date.UTC(2026, 5, 15),
+  bait: null,
+  notes: null,
+  measuredWithRuler: false,
+  ...fields,
+});
+
+export const aPlan = (fields = {}) => ({
+  id: 'plan',
+  date: '2027-03-14',
+  spotId: null,
+  note: 'Boat at six',
+  ...fields,
+});
+
+/** Perfect pike weather from 24 hours before `fetchedAt` to 96 after, except where `vary` differs. */
+export const aSnapshot = (
+  fetchedAt,
+  vary = (_hour) => ({}),
+  point = { lat: 61.48, lon: 25.73 },
+) => ({
+  ...weatherCell(point),
+  fetchedAt,
+  hours: Array.from({ length: 120 }, (_, i) => ({
+    time: fetchedAt - (fetchedAt % HOUR) + (i - 24) * HOUR,
+    tempC: 14,
+    pressureHpa: 1015,
+    windMs: 3,
+    windDirDeg: 225,
+    humidity: 70,
+    waterTempC: null,
+    ...vary(i - 24),
+  })),
+});

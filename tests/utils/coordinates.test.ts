@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import {
+  decimalText,
+  minutesText,
+  parseCoordinates,
+  readCoordinateField,
+} from '@/utils/coordinates';
+import cases from '../fixtures/coordinates.json';
+
+const near = (lat, lon, digits = 6) => ({
+  lat: expect.closeTo(lat, digits),
+  lon: expect.closeTo(lon, digits),
+});
+
+test.each(cases)('$input', ({ input, lat, lon, refuse }) => {
+  expect(parseCoordinates(input)).toEqual(
+    refuse ? { error: expect.stringMatching(/\w+ \w+/) } : near(lat, lon),
+  );
+});
+
+test.each([
+  ['60-10.194N 024-56.304E', 60.1699, 24.9384],
+  ['n61.4827e25.7316', 61.4827, 25.7316],
+  ['61.4827 north 25.7316 west', 61.4827, -25.7316],
+  ['{"lng":-25.7,"lat":61.4}', 61.4, -25.7],
+  ['61,48 25.73', 61.48, 25.73],
+  ['60 10,194 24 56,304', 60.1699, 24.9384],
+  ['\u200e61.4827,\u00a025.7316.', 61.4827, 25.7316],
+  ['Pike bay\nhttps://maps.google.com/?q=loc:61.4+25.7', 61.4, 25.7],
+  [
+    "https://www.google.com/maps/place/61%C2%B030'00.0%22N+25%C2%B045'00.0%22E/@61.1,25.1,17z",
+    61.5,
+    25.75,
+  ],
+  ['https://www.bing.com/maps?cp=61.4~25.7&lvl=11', 61.4, 25.7],
+  ['https://www.google.com/maps/@61.4,25.7,15z?name=100%', 61.4, 25.7],
+  ['geo:61.4,25.7?q=Pike+Bay', 61.4, 25.7],
+])('also reads %j', (text, lat, lon) => expect(parseCoordinates(text)).toEqual(near(lat, lon)));
+
+test.each([
+  ['61,25', /single number/],
+  ['61,25,45', /more than one way/],
+  ['61.4827 - 25.7316', /minus sign or a separator/],
+  ['61.4 N 25.7 N', /latitude where the longitude/],
+  ['61°28\'61"N 25°43\'53"E', /Seconds/],
+  ["N 60°61.000' E 024°56.304'", /Minutes/],
+  ['91.2, 25.7', /Latitude must be/],
+  ['61.4, 181', /Longitude must be/],
+  ['6820415, 432876', /grid metres/],
+  ['61.482725.7316', /not a position/],
+  ['https://maps.app.goo.gl/Xk4', /short link/],
+  ['https://yandex.ru/maps/?ll=37.6,55.7', /no coordinates/],
+  ['https://www.google.com/maps/place/Pike+Bay/@61.47,25.69,13z', /no coordinates/],
+  ['geo:1,2;crs=moon', /WGS 84/],
+  ['1'.repeat(1_000_000), /too long/],
+])('refuses case %# with its cause', (text, cause) =>
+  expect(parseCoordinates(text).error).toMatch(cause),
+);
+
+test('a field takes one angle or a whole position, and asks when it could be either', () => {
+  expect(readCoordinateField(' 61,25 ', 'lat')).toEqual({ value: 61.25 });
+  expect(readCoordinateField("W 009°30'", 'lon')).toEqual({ value: -9.5 });
+  expect(readCoordinateField('61.25, 25.45', 'lon')).toEqual({ value: { lat: 61.25, lon: 25.45 } });
+  for (const text of ['60 10.194', '61, 25', '60-10.194', '25.7 E', '3.5.1', '1e2x']) {
+    expect(readCoordinateField(text, 'lat')).toHaveProperty('error');
+  }
+});
+
+const micro = (limit) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((n) => n / 1e6);
+const fixed = (degrees) => degrees.toFixed(6);
+const lettered = (degrees, letters) => `${fixed(Math.abs(degrees))}° ${letters[+(degrees < 0)]}`;
+function seconds(degrees, letters) {
+  const hundredths = Math.round(Math.abs(degrees) * 360_000);
+  return `${Math.floor(hundredths / 360_000)}°${Math.floor(hundredths / 6000) % 60}′${(hundredths % 6000) / 100}″${letters[+(degrees < 0)]}`;
+}
+
+test.each([
+  ['decimal', decimalText],
+  ['minutes', minutesText],
+  ['minutes with commas', (point) => minutesText(point).replaceAll('.', ',')],
+  ['minutes without symbols', (point) => minutesText(point).replace(/[°']/g, ' ').toLowerCase()],
+  ['decimal commas', ({ lat, lon }) => `${fixed(lat)},${fixed(lon)}`.replaceAll('.', ',')],
+  ['letters, longitude first', ({ lat, lon }) => `${lettered(lon, 'EW')} ${lettered(lat, 'NS')}`],
+  ['seconds', ({ lat, lon }) => `${seconds(lat, 'NS')} ${seconds(lon, 'EW')}`],
+  ['geo', ({ lat, lon }) => `geo:0,0?q=${fixed(lat)},${fixed(lon)}(Here)`],
+  [
+    'link',
+    ({ lat, lon }) => `https://www.openstreetmap.org/?mlat=${fixed(lat)}&mlon=${fixed(lon)}`,
+  ],
+])('a position survives the round trip through %s', (_, write) => {
+  fc.assert(
+    fc.property(
+      micro(90),
+      micro(180),
+      (lat, lon) => void expect(parseCoordinates(write({ lat, lon }))).toEqual(near(lat, lon, 4)),
+    ),
+  );
+});
+
+test('10,000 random inputs give a place on Earth or a message', () => {
+  const piece = fc.oneof(
+    fc.nat(200).map(String),
+    fc.constantFrom(...'.,,;  -°\'"NSEW%@/', 'geo:', 'https://maps.google.com/?q=', 'lat'),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  fc.assert(
+    fc.property(fc.array(piece, { maxLength: 14 }), (pieces) => {
+      const [whole, field] = [
+        parseCoordinates(pieces.join('')),
+        readCoordinateField(pieces.join(''), 'lat'),
+      ];
+      return (
+        (whole.error?.length > 0 || (Math.abs(whole.lat) <= 90 && Math.abs(whole.lon) <= 180)) &&
+        (field.error?.length > 0 || Math.abs(field.value.lat ?? field.value) <= 90)
+      );
+    }),
+    { numRuns: 10_000 },
+  );
+});

@@ -1,0 +1,107 @@
+import { rankBaits, suggestBaits } from '@/utils/baits';
+import { rulerTicks } from '@/utils/ruler';
+import { filterSpots, sortSpots, spotChoices } from '@/utils/spotList';
+import { filterCatches, tallyMonths, tallySpecies } from '@/utils/statistics';
+import { clockText } from '@/utils/time';
+import { aCatch, aSpot } from '../support/records';
+
+const names = (spots) => spots.map(({ name }) => name);
+const SPOTS = [
+  aSpot({ name: 'Zander hole', lat: 61, bait: 'Jig', bottomType: 'rock' }),
+  aSpot({ name: 'Älgö', lat: 63, notes: 'Bjørn’s ŁÓDŹ (100%)' }),
+  aSpot({ name: 'beach', lat: 62, notes: 'Щука у моста' }),
+];
+
+test('spots sort by distance, or by name without a position', () => {
+  expect(names(sortSpots(SPOTS, { lat: 60, lon: 25 }))).toEqual(['Zander hole', 'beach', 'Älgö']);
+  expect(names(sortSpots(SPOTS, null))).toEqual(['Älgö', 'beach', 'Zander hole']);
+});
+
+test.each([
+  [' ALGO ', 'Älgö'],
+  ["lodz bjorn's", 'Älgö'],
+  ['(100%', 'Älgö'],
+  ['щука', 'beach'],
+  ['jig', 'Zander hole'],
+])('%j finds %s', (query, name) => {
+  expect(names(filterSpots(SPOTS, query))).toEqual([name]);
+});
+
+test('spots filter by bottom', () => {
+  expect([names(filterSpots(SPOTS, '', 'rock')), filterSpots(SPOTS, 'worm', 'rock')]).toEqual([
+    ['Zander hole'],
+    [],
+  ]);
+});
+
+test('the picker stays short with many spots, and never loses the chosen one', () => {
+  const many = Array.from({ length: 400 }, (_, i) => aSpot({ id: `${i}`, name: `Bay ${i}` }));
+  const values = (query) =>
+    spotChoices(many, query, '399', null, 'metric').choices.map(({ value }) => value);
+  expect(values('')).toHaveLength(101);
+  expect(values('bay 250')).toEqual(['399', '250']);
+});
+
+test('“Worm” and “ worm” are one bait', () => {
+  const ranked = rankBaits(
+    ['Spoon', 'Worm', ' worm', 'Spoon', 'Worm', null].map((bait) => ({ bait })),
+  );
+  expect(ranked).toEqual([
+    { name: 'Worm', count: 3 },
+    { name: 'Spoon', count: 2 },
+  ]);
+  expect([
+    suggestBaits(ranked, ''),
+    suggestBaits(ranked, 'sp'),
+    suggestBaits(ranked, 'Worm'),
+  ]).toEqual([['Worm', 'Spoon'], ['Spoon'], []]);
+});
+
+test('the largest is the longest, or the heaviest where no length is known', () => {
+  const catches = [
+    { lengthCm: 9 },
+    { lengthCm: 72 },
+    { lengthCm: null },
+    { species: 'carp', lengthCm: null, weightKg: 2 },
+    { species: 'carp', lengthCm: null, weightKg: 11 },
+  ].map(aCatch);
+  expect(tallySpecies(catches)).toMatchObject([
+    { species: 'pike', count: 3, largest: { lengthCm: 72 } },
+    { species: 'carp', count: 2, largest: { weightKg: 11 } },
+  ]);
+});
+
+test('months and periods begin at local midnight', () => {
+  const catches = [
+    '2027-01-01T00:00Z',
+    '2026-12-31T23:59Z',
+    '2026-12-10T00:00Z',
+    '2026-02-01T00:00Z',
+    '2026-01-31T23:59Z',
+  ].map((time) => aCatch({ caughtAt: Date.parse(time) }));
+  expect(tallyMonths(catches).map(({ count }) => count)).toEqual([
+    1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 2, 1,
+  ]);
+  const count = (period) =>
+    filterCatches(catches, { species: 'pike', spotId: '', period }, Date.UTC(2027, 0, 6)).length;
+  expect(['all', 'week', 'month', 'year', 'lastYear'].map(count)).toEqual([5, 2, 3, 1, 4]);
+});
+
+test('the ruler marks centimetres or inches', () => {
+  const wholes = (units) =>
+    rulerTicks(320, 6, units)
+      .filter(({ rank }) => rank === 2)
+      .map(({ at }) => Math.round(at));
+  expect([wholes('metric'), wholes('imperial')]).toEqual([
+    [0, 60, 120, 180, 240, 300],
+    [0, 152, 305],
+  ]);
+});
+
+test('times round to the minute, but stay in their day', () => {
+  expect(
+    ['10:15:29', '10:15:31', '23:59:50', '00:00:10'].map((time) =>
+      clockText(Date.parse(`2027-01-06T${time}Z`)),
+    ),
+  ).toEqual(['10:15', '10:16', '23:59', '00:00']);
+});
