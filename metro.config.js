@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
@@ -6,9 +8,24 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-// A module is read when it is first used, so a launch pays only for the screen that it shows.
+// With inline requires a module is read when it is first used, so a launch pays only for the screen
+// that it shows. But every use is then a call to `require`, which inner loops cannot afford.
+const HOT = [
+  'utils',
+  'services/storage',
+  'node_modules/@noble/ciphers',
+  'node_modules/supercluster',
+];
+const blockList = Object.fromEntries(
+  HOT.flatMap((folder) =>
+    readdirSync(join(__dirname, folder), { recursive: true }).map((file) => [
+      join(__dirname, folder, file),
+      true,
+    ]),
+  ),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 // Metro inlines EXPO_PUBLIC_ values but leaves them out of its cache key.

@@ -1,3 +1,5 @@
+const palette = require('./assets/palette.json');
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./app/**/*.{ts,tsx}', './components/**/*.{ts,tsx}'],
@@ -5,7 +7,8 @@ module.exports = {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: require('./assets/palette.json'),
+      // Tailwind's base styles colour placeholders gray-400, which is too faint in sunlight.
+      colors: { ...palette, gray: { 400: palette.slate } },
       fontFamily: { body: 'NunitoMedium', strong: 'NunitoExtraBold' },
     },
   },

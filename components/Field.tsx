@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './Text';
+import { palette } from './theme';
 
 type LabelledProps = {
   label?: string;
@@ -55,9 +56,10 @@ export function Input({ label, invalid, className = '', ...rest }: InputProps): 
       aria-invalid={invalid}
       autoComplete="off"
       importantForAutofill="no"
+      placeholderTextColor={palette.slate}
 
       textAlignVertical={rest.multiline ? 'top' : 'center'}
-      className={`rounded-xl border-2 bg-white px-3 py-2 font-body text-[16px] text-ink placeholder:text-slate ${rest.multiline ? 'max-h-40 min-h-28' : 'min-h-12'} ${invalid ? 'border-alarm' : 'border-ink'} ${className}`}
+      className={`rounded-xl border-2 bg-white px-3 py-2 font-body text-[16px] text-ink  ${rest.multiline ? 'max-h-40 min-h-28' : 'min-h-12'} ${invalid ? 'border-alarm' : 'border-ink'} ${className}`}
       {...rest}
     />
   );

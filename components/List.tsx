@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useContentPadding } from './Screen';
+import { WhileShown } from './WhileShown';
 
 type Props<T> = {
   items: T[];
@@ -18,17 +19,19 @@ export function List<T>({ items, row, header, empty }: Props<T>): ReactElement {
   const [shown, setShown] = useState(PAGE);
   const padding = useContentPadding();
   return (
-    <FlashList
-      data={items.slice(0, shown)}
-      drawDistance={500}
-      renderItem={({ item }) => <View className="pb-2">{row(item)}</View>}
-      onEndReached={() => shown < items.length && setShown(2 * shown)}
-      ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
-      ListEmptyComponent={empty}
-      contentContainerStyle={padding}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <WhileShown>
+      <FlashList
+        data={items.slice(0, shown)}
+        drawDistance={500}
+        renderItem={({ item }) => <View className="pb-2">{row(item)}</View>}
+        onEndReached={() => shown < items.length && setShown(2 * shown)}
+        ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
+        ListEmptyComponent={empty}
+        contentContainerStyle={padding}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </WhileShown>
   );
 }

@@ -32,7 +32,7 @@ export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): R
   );
   const blanks = (new Date(start).getDay() + 6) % 7;
   return (
-    <View className="overflow-hidden rounded-2xl border-2 border-ink bg-sand pb-2">
+    <View className="overflow-hidden rounded-2xl border-2 border-ink bg-sand">
       <Title className="px-3 pb-1 pt-2">{format(start, 'MMMM yyyy')}</Title>
       <View className="flex-row flex-wrap">
         {WEEKDAYS.map((name) => (
@@ -57,10 +57,15 @@ export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): R
             aria-label={`${dayText(day.start)}, ${dayPhaseName(day)}, ${day.rating} of 4 fish${planned.has(day.date) ? ', has a plan' : ''}`}
             onPress={() => onOpen(day.date)}
             style={COLUMN}
-            className={`items-center gap-0.5 rounded-lg border-2 py-0.5 active:opacity-60 ${day.date === today ? 'border-ink bg-white' : 'border-transparent'}`}
+            className={`items-center gap-0.5 border-t border-ink/20 py-1 active:opacity-60 ${day.date === today ? 'bg-white' : ''}`}
           >
             <View className="flex-row items-center">
-              <Text size="small" strong={day.date >= today} maxFontSizeMultiplier={1.3}>
+              <Text
+                size="small"
+                strong={day.date >= today}
+                className={day.date === today ? 'underline' : ''}
+                maxFontSizeMultiplier={1.3}
+              >
                 {Number(day.date.slice(8))}
               </Text>
               {planned.has(day.date) && <Icon name="bookmark" size={12} tone="alarm" />}

@@ -4,7 +4,7 @@ import { causeOf } from '@/utils/text';
 import { Store } from '../store';
 import { rowLabel, type Cipher } from './cipher';
 import type { Database } from './database';
-import type { Table } from './migrations';
+import { LINKED_TABLES, type Table } from './migrations';
 
 /** A link to a spot lives in a column, where SQLite can clear it. Everything else is sealed. */
 export type Stored = { id: string; spotId?: string | null };
@@ -17,12 +17,12 @@ export type Listing<T> = {
   problem: string | null;
 };
 
-type Row = { position: number; id: string; sealed: string; spot_id?: string | null };
+type Row = [position: number, id: string, sealed: string, spotId?: string | null];
 
 const EMPTY = { items: [], loaded: false, damaged: 0, problem: null };
 
 /** How long one page of decryption may hold the thread. */
-const PAGE_MS = 24;
+const PAGE_MS = 32;
 
 /**
  * A table of sealed records, decrypted once and then served from memory. Pages and writes share
@@ -51,27 +51,35 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
   private async readPages(): Promise<void> {
     let [after, size, damaged] = [0, 100, 0];
     for (;;) {
-      const rows = await this.database.read((sql) =>
-        sql.getAllAsync<Row>(
-          `SELECT rowid AS position, * FROM ${this.table} WHERE rowid > ? ORDER BY rowid LIMIT ?`,
-          after,
-          size,
-        ),
-      );
+      const page = await this.select('rowid > ? ORDER BY rowid LIMIT ?', after, size);
       const started = performance.now();
+      const rows: Row[] = JSON.parse(page);
       for (const row of rows) if (!this.admit(row)) damaged++;
       if (rows.length < size) break;
-      after = rows[rows.length - 1].position;
+      after = Math.max(...rows.map(([position]) => position));
       size = clamp(Math.round((size * PAGE_MS) / (performance.now() - started + 1)), 20, 2 * size);
     }
     this.publish({ loaded: true, damaged, problem: null });
   }
 
-  private admit({ id, sealed, spot_id }: Row): boolean {
+  /** Rows as one JSON text, which crosses from SQLite faster than an object each. */
+  private async select(where: string, ...values: (string | number)[]): Promise<string> {
+    const link = LINKED_TABLES.some((table) => table === this.table) ? ', spot_id' : '';
+    const [{ page }] = await this.database.read((sql) =>
+      sql.getAllAsync<{ page: string }>(
+        `SELECT json_group_array(json_array(position, id, CAST(sealed AS TEXT)${link})) AS page
+         FROM (SELECT rowid AS position, * FROM ${this.table} WHERE ${where})`,
+        ...values,
+      ),
+    );
+    return page;
+  }
+
+  private admit([, id, sealed, spotId]: Row): boolean {
     const record = this.cipher.open<T>(rowLabel(this.table, id), sealed);
     if (!record) return false;
     record.id = id;
-    if (spot_id !== undefined) record.spotId = spot_id;
+    if (spotId !== undefined) record.spotId = spotId;
     this.records.set(id, record);
     return true;
   }
@@ -88,9 +96,7 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
 
   /** Brings one record into memory without waiting for the rest. */
   async loadOne(id: string): Promise<void> {
-    const rows = await this.database.read((sql) =>
-      sql.getAllAsync<Row>(`SELECT * FROM ${this.table} WHERE id = ?`, id),
-    );
+    const rows: Row[] = JSON.parse(await this.select('id = ?', id));
     rows.forEach((row) => this.admit(row));
   }
 

@@ -24,4 +24,7 @@ export const MIGRATIONS = [
 
 export const TABLES = ['secrets', 'spots', 'catches', 'plans', 'favourites', 'weather'] as const;
 
+/** The tables with a `spot_id` column. */
+export const LINKED_TABLES = ['catches', 'plans'] as const;
+
 export type Table = (typeof TABLES)[number];

@@ -1,11 +1,10 @@
 import type { Spot } from '@/utils/records';
 import type { Collection, Stored } from './collection';
+import { LINKED_TABLES } from './migrations';
 import type { Vault } from './vault';
 
 /** All that it takes to undo a deletion. It is held in memory only. */
 export type RemovedSpot = { spot: Spot; catches: string[]; plans: string[] };
-
-const LINKED = ['catches', 'plans'] as const;
 
 type Ids = { id: string }[];
 
@@ -42,7 +41,7 @@ export async function countLinks(
 export async function removeSpot(vault: Vault, spot: Spot): Promise<RemovedSpot> {
   const removed: RemovedSpot = { spot, catches: [], plans: [] };
   await vault.database.write(async (sql) => {
-    for (const table of LINKED) {
+    for (const table of LINKED_TABLES) {
       const rows: Ids = await sql.getAllAsync(`SELECT id FROM ${table} WHERE spot_id = ?`, spot.id);
       removed[table] = rows.map(({ id }) => id);
     }
@@ -58,7 +57,7 @@ export async function restoreSpot(vault: Vault, removed: RemovedSpot): Promise<v
   const restored = { ...removed };
   await vault.database.write(async (sql) => {
     await vault.spots.writeRow(sql, removed.spot);
-    for (const table of LINKED) {
+    for (const table of LINKED_TABLES) {
       const rows: Ids = await sql.getAllAsync(
         `UPDATE ${table} SET spot_id = ? WHERE spot_id IS NULL AND id IN (SELECT value FROM json_each(?)) RETURNING id`,
         removed.spot.id,

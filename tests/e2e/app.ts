@@ -1,0 +1,104 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import sirv from 'sirv';
+import { startLoopback, unreachable, type Loopback } from '../support/server';
+
+/** The app in a browser, with its own server, and so its own storage. */
+export class App {
+  constructor(
+    readonly page: Page,
+    readonly server: Loopback,
+  ) {}
+
+  /** Screens under the top one stay in the page, so only what is visible counts. */
+  id = (testID: string) => this.page.getByTestId(testID).filter({ visible: true });
+  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
+  text = (text: string | RegExp) => this.page.getByText(text).filter({ visible: true });
+  tap = (testID: string) => this.id(testID).click();
+  back = () => this.page.getByLabel(/back$/i).filter({ visible: true }).click();
+
+  async start(time?: string | number) {
+    if (time) await this.setTime(time);
+    await this.page.goto(this.server.url);
+    await this.tap('onboarding-locate');
+    await this.tap('onboarding-skip-ruler');
+    await expect(this.id('bite-index')).toBeVisible();
+    await expect(this.id('forecast-refresh')).not.toHaveAttribute('aria-busy', 'true');
+  }
+
+  setTime = (time: string | number) => this.page.clock.setSystemTime(new Date(time));
+
+  /** The page itself comes from the server, as it would from the phone's storage. */
+  async restart({ offline = false } = {}) {
+    if (offline) this.server.answer = unreachable;
+    await this.page.context().setOffline(false);
+    await this.page.reload();
+    await expect(this.id('tab-map')).toBeVisible();
+    await this.page.context().setOffline(offline);
+  }
+
+  async fill(fields: Record<string, string>) {
+    for (const [testID, text] of Object.entries(fields)) await this.id(testID).fill(text);
+  }
+
+  async addSpot(name: string, position?: string, more: Record<string, string> = {}) {
+    await this.tap('tab-map');
+    await this.tap('spot-add');
+    await this.fill({ 'spot-name': name, ...(position && { 'spot-lat': position }), ...more });
+    await this.tap('spot-save');
+    await expect(this.id('spot-card')).toContainText(name);
+  }
+
+  async addCatch(species: string, fields: Record<string, string>, spot?: string) {
+    await this.tap('tab-stats');
+    await this.tap('catch-add');
+    await this.id('catch-species').selectOption(species);
+    if (spot) await this.id('catch-spot').selectOption({ label: spot });
+    await this.fill(fields);
+    await this.tap('catch-save');
+    await expect(this.id('catch-save')).toHaveCount(0);
+  }
+
+  async useImperial() {
+    await this.button('Settings').click();
+    await this.page.getByRole('radio', { name: 'Imperial' }).click();
+    await expect(this.page.getByRole('radio', { name: 'Imperial' })).toBeChecked();
+    await this.back();
+  }
+
+  async middleOf(target: Locator) {
+    await target.waitFor();
+    const box = (await target.boundingBox())!;
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+
+  async drag(from: { x: number; y: number }, dx: number, dy: number) {
+    await this.page.mouse.move(from.x, from.y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(from.x + dx, from.y + dy, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
+  async longPress({ x, y }: { x: number; y: number }) {
+    await this.page.mouse.move(x, y);
+    await this.page.mouse.down();
+    await expect(this.id('spot-name')).toBeVisible();
+    await this.page.mouse.up();
+  }
+}
+
+export const test = base.extend<{ app: App }>({
+  async app({ page }, provide) {
+    const server = await startLoopback(sirv('.build/web'));
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.context().on('request', (request) => {
+      if (!/^(blob|data):/.test(request.url()) && !request.url().startsWith(server.url))
+        faults.push(`A request left the app: ${request.url()}`);
+    });
+    await provide(new App(page, server));
+    await server.close();
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };
