@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useContentPadding } from './Screen';
 import { WhileShown } from './WhileShown';
 
@@ -14,6 +15,10 @@ type Props<T> = {
 /** FlashList lays out every item that it is given, so it is given them a page at a time. */
 const PAGE = 200;
 
+const clearOfKeyboard = (props: ScrollViewProps): ReactElement => (
+  <KeyboardAwareScrollView bottomOffset={48} {...props} />
+);
+
 // Rows hold no state, so they are keyed by position, which keeps a screen reader's order right.
 export function List<T>({ items, row, header, empty }: Props<T>): ReactElement {
   const [shown, setShown] = useState(PAGE);
@@ -23,6 +28,7 @@ export function List<T>({ items, row, header, empty }: Props<T>): ReactElement {
       <FlashList
         data={items.slice(0, shown)}
         drawDistance={500}
+        renderScrollComponent={clearOfKeyboard}
         renderItem={({ item }) => <View className="pb-2">{row(item)}</View>}
         onEndReached={() => shown < items.length && setShown(2 * shown)}
         ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}

@@ -4,10 +4,10 @@ import { counted } from '@/utils/text';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
-type Props = { records: Records<unknown>; one: string; many?: string };
+type Props = { records: Records<unknown>; one: string; many: string };
 
 /** Says that records are still opening, failed to, or are partly damaged. Silent when all is well. */
-export function LoadState({ records, one, many = `${one}s` }: Props): ReactElement {
+export function LoadState({ records, one, many }: Props): ReactElement {
   const { loaded, damaged, problem, retry } = records;
   if (problem) {
     return (

@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useLockState } from '@/context/launcher';
 import type { Choice } from '@/utils/choices';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
@@ -16,7 +17,11 @@ export type SelectProps<T> = {
   testID?: string;
 };
 
-const UNDER_THE_FINGER = [StyleSheet.absoluteFill, { opacity: 0, fontSize: 16 }];
+/** TalkBack skips a view that is wholly transparent. */
+const UNDER_THE_FINGER = [
+  StyleSheet.absoluteFill,
+  { opacity: Platform.OS === 'android' ? 0.011 : 0, fontSize: 16 },
+];
 
 /**
  * The system's picker behind a face of our own. On Android and the web it lies unseen over the
@@ -31,6 +36,7 @@ export function Select<T extends string>({
   testID,
 }: SelectProps<T>): ReactElement {
   const [open, setOpen] = useState(false);
+  const { locked } = useLockState();
   const wheel = Platform.OS === 'ios';
   const chosen = choices.find((choice) => choice.value === value)?.label;
   const frame = `min-h-12 rounded-xl border-2 border-ink bg-white ${className}`;
@@ -46,7 +52,9 @@ export function Select<T extends string>({
   const picker = (
     <Picker
       testID={testID}
-      aria-label={label}
+      // Android's menu is a window above the lock cover. Mounting anew closes it.
+      key={String(locked)}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={(picked) => onChange(picked)}

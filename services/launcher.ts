@@ -80,9 +80,13 @@ export class Launcher extends Store<Launch> {
   }
 
   private async finishErase(): Promise<void> {
-    await destroyVault();
-    await removeAllPhotos();
-    await this.preferences.erase();
-    await AsyncStorage.removeItem(ERASING);
+    try {
+      await destroyVault();
+      await removeAllPhotos();
+      await this.preferences.erase();
+      await AsyncStorage.removeItem(ERASING);
+    } catch (error) {
+      throw new Error(`An erase did not finish, and Retry will complete it. ${causeOf(error)}`);
+    }
   }
 }

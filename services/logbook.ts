@@ -1,5 +1,5 @@
 import { loadCatches } from './catchLog';
-import { Locator } from './location/locator';
+import { isLocationAllowed, Locator } from './location/locator';
 import { Places } from './location/places';
 import { openVault, type Vault } from './storage/vault';
 import { SpotUndo } from './undo';
@@ -26,9 +26,9 @@ export type Logbook = {
 
 /** Resolves with the place and its cached weather ready, having read nothing else. */
 export async function openLogbook(): Promise<Logbook> {
-  const vault = await openVault();
+  const [vault, locationAllowed] = await Promise.all([openVault(), isLocationAllowed()]);
   const weather = weatherSetup();
-  const locator = new Locator(vault.secrets);
+  const locator = new Locator(vault.secrets, locationAllowed);
   const places = new Places(vault, locator);
   const forecaster = new Forecaster(
     weather.source,
@@ -66,6 +66,7 @@ export async function openLogbook(): Promise<Logbook> {
       undo.clear();
       await forecaster.show(null);
       await vault.close();
+      locator.forget();
     },
   };
 }

@@ -55,7 +55,7 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
         </Text>
         <Button label="Earlier" onPress={() => setEarlier(earlier + 1)} />
       </View>
-      {(plans.loaded || plans.problem) && <LoadState records={plans} one="plan" />}
+      {(plans.loaded || plans.problem) && <LoadState records={plans} one="plan" many="plans" />}
       {months.map((first) => (
         <MonthGrid
           key={`${first} ${zone}`}

@@ -92,7 +92,7 @@ export default function SpotDetail({
       </View>
       <NotesCard notes={spot.notes} />
       <Heading>Plans</Heading>
-      <LoadState records={plans} one="plan" />
+      <LoadState records={plans} one="plan" many="plans" />
       {plans.loaded && planned.length === 0 && (
         <Text>None yet. Plans are made in the Calendar.</Text>
       )}

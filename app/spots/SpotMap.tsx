@@ -15,6 +15,7 @@ import { useLogbook } from '@/context/logbook';
 import { useTask } from '@/context/useTask';
 import { buzz } from '@/services/feedback';
 import type { Point } from '@/utils/geography';
+import { WHOLE_WORLD } from '@/utils/map/viewport';
 import { roundTo } from '@/utils/numbers';
 import { momentText } from '@/utils/time';
 import type { TabProps } from '../routes';
@@ -91,7 +92,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
           top={cardOnTop && card}
           bottom={
             <>
-              <LoadState records={spots} one="spot" />
+              <LoadState records={spots} one="spot" many="spots" />
               {spots.loaded && spots.items.length === 0 && (
                 <View
                   pointerEvents="none"
@@ -130,7 +131,9 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
           label="Add"
           className="grow"
           onPress={() =>
-            map.view ? addAt(map.view) : navigation.navigate('SpotForm', { start: {} })
+            map.view && map.view !== WHOLE_WORLD
+              ? addAt(map.view)
+              : navigation.navigate('SpotForm', { start: {} })
           }
         />
       </View>

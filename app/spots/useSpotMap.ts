@@ -53,6 +53,11 @@ export function useSpotMap(saved: { id: string } | undefined): SpotMapState {
   }
   const map = useMapView(opening, (view) => vault.secrets.note('mapView', view));
   const { view, size } = map;
+  // The first view is "where it was left" too, unless it was only for want of anything better.
+  useEffect(() => {
+    if (view && view !== WHOLE_WORLD && !vault.secrets.read('mapView'))
+      vault.secrets.note('mapView', view);
+  }, [view, vault]);
 
   function select(spot: Spot | null): void {
     const low = spot && view && size && offsetOf(spot, view).y > size.height / 2 - CARD_HEIGHT;

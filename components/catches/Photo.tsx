@@ -20,7 +20,7 @@ export function Photo({ name }: { name: string }): ReactElement {
     <Image
       testID="catch-photo"
       source={uri}
-      alt="Photo of the catch"
+      accessibilityLabel="Photo of the catch"
       cachePolicy="none"
       contentFit="contain"
       style={FRAME}

@@ -115,7 +115,7 @@ export function ProviderMap({
       {pins.map((pin) => (
         // A still marker is repainted by mounting it anew, so its look is part of its key.
         <PinMarker
-          key={[pin.key, pin.count, pin.named && pin.name, pin.selected].join()}
+          key={[pin.id, pin.count, pin.named && pin.name, pin.selected].join()}
           pin={pin}
           onPress={() => onTap(pin)}
         />

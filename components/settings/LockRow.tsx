@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
-import { useLauncher, useNow, usePreferences } from '@/context/launcher';
+import { useLauncher, usePreferences } from '@/context/launcher';
 import { useLoaded } from '@/context/useLoaded';
 import { useTask } from '@/context/useTask';
 import { hasDeviceLock } from '@/services/lock/lock';
@@ -11,8 +11,8 @@ import { palette } from '../theme';
 export function LockRow(): ReactElement {
   const { lock } = useLauncher();
   const { lockEnabled } = usePreferences();
-  // Asked again each minute, for the user who goes to set a screen lock and comes back.
-  const unavailable = useLoaded(useNow(), hasDeviceLock) === false;
+
+  const unavailable = useLoaded(lock, hasDeviceLock) === false;
   const task = useTask();
   return (
     <>

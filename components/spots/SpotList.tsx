@@ -51,7 +51,7 @@ export function SpotList({ header, rowID, onPress }: Props): ReactElement {
       header={
         <>
           {header}
-          <LoadState records={spots} one="spot" />
+          <LoadState records={spots} one="spot" many="spots" />
           {sorted.length > 0 && (
             <View className="gap-2">
               <SearchInput

@@ -7,7 +7,7 @@ import { Store } from '../store';
 import { withinTime } from '../timeLimit';
 import { takeFix, watchFixes } from './receiver';
 
-export const LOCATION_FAILURES = {
+const LOCATION_FAILURES = {
   denied: 'Location is not allowed for this app. You can allow it in your phone’s settings.',
   off: 'Location is switched off on this device.',
   slow: 'No position fix yet. Open sky helps.',
@@ -22,9 +22,19 @@ export type Whereabouts = {
 
 const FIX_LIMIT_MS = 15_000;
 
+export const isLocationAllowed = (): Promise<boolean> =>
+  Location.getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
 export class Locator extends Store<Whereabouts> {
-  constructor(private readonly secrets: Secrets) {
-    super({ fix: secrets.read('lastFix') ?? null, locating: false, failure: null });
+  /** Once permission is withdrawn, the fix from an earlier launch is not used either. */
+  constructor(
+    private readonly secrets: Secrets,
+    allowed: boolean,
+  ) {
+    super({ fix: (allowed && secrets.read('lastFix')) || null, locating: false, failure: null });
   }
 
   /** Takes one fix. With `ask`, the system may show its permission dialog. */
@@ -55,10 +65,23 @@ export class Locator extends Store<Whereabouts> {
 
   /** Follows the position, if that is allowed, until the returned function is called. */
   watch(): () => void {
-    const watching = Location.getForegroundPermissionsAsync()
-      .then(({ granted }) => (granted ? watchFixes(this.accept) : null))
-      .catch(() => null);
-    return () => void watching.then((stop) => stop?.());
+    const begin = (): Promise<(() => void) | null> =>
+      isLocationAllowed()
+        .then((allowed) => (allowed ? watchFixes(this.accept) : null))
+        .catch(() => null);
+    let watching = begin();
+    // Permission may be given while the map is open.
+    const unsubscribe = this.subscribe(() => {
+      if (!this.get().failure) watching = watching.then((stop) => stop ?? begin());
+    });
+    return () => {
+      unsubscribe();
+      void watching.then((stop) => stop?.());
+    };
+  }
+
+  forget(): void {
+    this.set({ fix: null });
   }
 
   private readonly accept = (fix: Fix): Fix => {
@@ -72,7 +95,7 @@ export class Locator extends Store<Whereabouts> {
   };
 
   private fail(failure: keyof typeof LOCATION_FAILURES): Reading<Fix> {
-    if (failure === 'denied' && this.get().fix) this.secrets.note('lastFix', null);
+    if (failure === 'denied' && this.secrets.read('lastFix')) this.secrets.note('lastFix', null);
     this.set({ locating: false, failure, ...(failure === 'denied' && { fix: null }) });
     return { error: LOCATION_FAILURES[failure] };
   }

@@ -78,8 +78,7 @@ export class Lock extends Store<LockState> {
 
   follow(status: AppStateStatus): void {
     if (status !== 'active') {
-      // Android's PIN screen is another activity, so answering it looks like leaving the app.
-      if (status === 'background' && !this.asking) this.leftAt ??= Date.now();
+      if (status === 'background') this.leftAt ??= Date.now();
       return this.set({ away: this.preferences.get().lockEnabled });
     }
     const absence = this.leftAt === null ? 0 : Date.now() - this.leftAt;
@@ -96,6 +95,8 @@ export class Lock extends Store<LockState> {
       if (!(await hasDeviceLock())) return false;
       const result = await LocalAuthentication.authenticateAsync({ promptMessage });
       if (!result.success) throw new Error(refusalText(result.error));
+      // Android's PIN screen is another activity, so answering it looked like leaving the app.
+      this.leftAt = null;
       return true;
     } finally {
       this.asking = false;

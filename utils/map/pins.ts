@@ -14,7 +14,7 @@ import {
 
 /** A marker: one spot, or a cluster of them. */
 export type Pin = Point & {
-  key: string;
+  id: string;
   count: number;
   /** The spot's name; null for a cluster. */
   name: string | null;
@@ -59,7 +59,7 @@ function indexAt(spots: Spot[], zoom: number): Index {
 
 function spotPin(spot: Spot, selected: boolean): Pin {
   const { id, lat, lon, name } = spot;
-  return { key: id, lat, lon, name, count: 1, named: false, selected, spots: () => [spot] };
+  return { id, lat, lon, name, count: 1, named: false, selected, spots: () => [spot] };
 }
 
 /** The markers within an area around the view. The selected spot always has its own, and is last. */
@@ -83,7 +83,7 @@ export function pinsIn(spots: Spot[], selected: Spot | null, view: Viewport, are
       if (count === 1) return [spotPin(others()[0], false)];
       return [
         {
-          key: `${lat},${lon}`,
+          id: `${lat},${lon}`,
           lat,
           lon,
           count,
@@ -94,7 +94,10 @@ export function pinsIn(spots: Spot[], selected: Spot | null, view: Viewport, are
         },
       ];
     });
-  return withNames(selected ? [...pins, spotPin(selected, true)] : pins, view);
+  const offset = selected && offsetOf(selected, view);
+  const inArea =
+    offset && Math.abs(offset.x) <= area.width / 2 && Math.abs(offset.y) <= area.height / 2;
+  return withNames(inArea ? [...pins, spotPin(selected, true)] : pins, view);
 }
 
 const length = ({ x, y }: XY): number => Math.hypot(x, y);

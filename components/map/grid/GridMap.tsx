@@ -25,7 +25,7 @@ export function GridMap(props: SurfaceProps): ReactElement {
     latest.current = { pins, onTap };
   });
   const activate = (id: string): void =>
-    latest.current.onTap(latest.current.pins.find(({ key }) => key === id) ?? null);
+    latest.current.onTap(latest.current.pins.find((pin) => pin.id === id) ?? null);
 
   const { meridians, parallels } = degreeLines(view, drawnArea(size));
   return (
@@ -43,8 +43,8 @@ export function GridMap(props: SurfaceProps): ReactElement {
         </Layer>
         <Layer drag={drag} along="both">
           {fix && <GridPosition frame={frame} fix={fix} present={fixIsPresent} />}
-          {pins.map(({ key, spots: _, ...pin }) => (
-            <GridPin key={key} id={key} frame={frame} onActivate={activate} {...pin} />
+          {pins.map(({ spots: _, ...pin }) => (
+            <GridPin key={pin.id} frame={frame} onActivate={activate} {...pin} />
           ))}
         </Layer>
       </View>

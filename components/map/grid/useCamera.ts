@@ -56,6 +56,7 @@ export function useCamera({
 }: SurfaceProps): Camera {
   const frame = useSharedValue(toFrame(view));
   const drag = useSharedValue(STILL);
+  const focus = useSharedValue(STILL);
   const reported = useSharedValue(toFrame(view));
   const { width, height } = size;
 
@@ -70,9 +71,9 @@ export function useCamera({
     'worklet';
     return { x: x - width / 2, y: y - height / 2 };
   };
-  const rebase = (levels: number, focus: XY): void => {
+  const rebase = (levels: number, around: XY): void => {
     'worklet';
-    frame.set(moved(frame.get(), drag.get(), levels, focus));
+    frame.set(moved(frame.get(), drag.get(), levels, around));
     drag.set(STILL);
   };
   /** React hears of a move only when new markers are about to come into view, and at its end. */
@@ -115,8 +116,12 @@ export function useCamera({
     })
     .onEnd(settle);
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      if (scaleChange > 0) rebase(Math.log2(scaleChange), fromMiddle({ x: focalX, y: focalY }));
+    // The event's own focal point is measured from the page on web, and from the view on phones.
+    .onTouchesMove(({ allTouches: [a, b] }) => {
+      if (b) focus.set(fromMiddle({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 }));
+    })
+    .onChange(({ scaleChange }) => {
+      if (scaleChange > 0) rebase(Math.log2(scaleChange), focus.get());
       report(false);
     })
     .onEnd(settle);
