@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { removeSpot, restoreSpot } from '@/services/storage/spotRemoval';
 import { openVault } from '@/services/storage/vault';
 import { aCatch, aPlan, aSpot } from '../support/records';

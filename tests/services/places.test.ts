@@ -48,6 +48,30 @@ test('a point picked despite a fix stays until the user goes back to their posit
   expect(place().kind).toBe('position');
 });
 
+test('the last fix serves at launch, but not once permission is withdrawn', async () => {
+  await locate();
+  await restart();
+  expect(place().kind).toBe('position');
+  device.location.granted = false;
+  await restart();
+  expect(place()).toBeNull();
+});
+
+test('a watch begins when permission is given later, and ends when told', async () => {
+  const watchers = async () => {
+    await new Promise(setImmediate);
+    return device.location.watchers.size;
+  };
+  device.location.granted = false;
+  const stop = book.locator.watch();
+  expect(await watchers()).toBe(0);
+  device.location.granted = true;
+  await locate();
+  expect(await watchers()).toBe(1);
+  stop();
+  expect(await watchers()).toBe(0);
+});
+
 test('location that is off, refused or slow says which', async () => {
   device.location.silent = true;
   jest.useFakeTimers();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { newDevice, removeDevice } from '../device/state';
 
 fc.configureGlobal({ seed: 20270106, numRuns: 200 });

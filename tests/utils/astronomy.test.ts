@@ -1,5 +1,5 @@
 import * as Oracle from 'astronomy-engine';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   bodiesUp,
   calendarDays,

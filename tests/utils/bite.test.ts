@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { biteAt, gradeOf } from '@/utils/bite/forecast';
 import { adviceText, bestWindow, comingHours } from '@/utils/bite/outlook';
 import { factorReadings } from '@/utils/bite/readings';

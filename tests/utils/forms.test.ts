@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { catchText, readCatch } from '@/utils/forms/catch';
 import { readPlan } from '@/utils/forms/plan';
 import { readSpot, spotText } from '@/utils/forms/spot';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { bearingDeg, distanceM } from '@/utils/geography';
 import { degreeLines, scaleBar } from '@/utils/map/graticule';
 import { openPin, pinsIn, pinUnder } from '@/utils/map/pins';
@@ -77,7 +77,7 @@ test('every spot in view is in exactly one marker, and the selected one has its 
         places.map((_, i) => i),
       );
       expect(pins.map(({ count }) => count)).toEqual(pins.map((pin) => pin.spots().length));
-      expect(pins.at(-1)).toMatchObject({ key: '0', selected: true });
+      expect(pins.at(-1)).toMatchObject({ id: '0', selected: true });
     }),
   );
 });
@@ -94,12 +94,12 @@ test('only what is in view is drawn, and names only where there is room', () => 
     view,
     SIZE,
   );
-  expect(Object.fromEntries(pins.map(({ key, named }) => [key, named]))).toEqual({
+  expect(Object.fromEntries(pins.map(({ id, named }) => [id, named]))).toEqual({
     0: false,
     1: true,
   });
   expect([
-    pinUnder({ x: -90, y: 10 }, pins, view).key,
+    pinUnder({ x: -90, y: 10 }, pins, view).id,
     pinUnder({ x: -60, y: 0 }, pins, view),
   ]).toEqual(['0', null]);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { HOUR } from '@/utils/time';
 import { pressureDay, sharpChangeWarning } from '@/utils/weather/pressure';
 import { readWeatherReply } from '@/utils/weather/reply';
