@@ -69,7 +69,7 @@ export function Select<T extends string>({
 
   if (!wheel)
     return (
-      <View className={`${frame} focus-within:border-deep`}>
+      <View className={`${frame} web:focus-within:border-deep`}>
         {face}
         {picker}
       </View>

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+
 import { BiteCard } from '@/components/dashboard/BiteCard';
 import { FactorCard } from '@/components/dashboard/FactorCard';
 import { HourStrip } from '@/components/dashboard/HourStrip';
@@ -9,9 +9,10 @@ import { Notice } from '@/components/Notice';
 import { placeText } from '@/components/place/placeText';
 import { UsePositionButton } from '@/components/place/UsePositionButton';
 import { Select } from '@/components/Select';
+import { RefreshButton } from '@/components/weather/RefreshButton';
 import { WeatherCredit } from '@/components/weather/WeatherCredit';
 import { usePreferences } from '@/context/launcher';
-import { useLogbook } from '@/context/logbook';
+
 import { useBiteInput, useTarget } from '@/context/targetSpecies';
 import { useWeatherStatus } from '@/context/useWeatherStatus';
 import type { Place } from '@/services/location/places';
@@ -25,7 +26,6 @@ type Props = Pick<TabProps<'Dashboard'>, 'navigation'> & { place: Place; shortcu
 
 /** The dashboard once there is a place to forecast for. */
 export default function Outlook({ place, navigation, shortcuts }: Props): ReactElement {
-  const { refresh } = useLogbook();
   const { units } = usePreferences();
   const { species, aimAt } = useTarget();
   const status = useWeatherStatus(place);
@@ -64,14 +64,7 @@ export default function Outlook({ place, navigation, shortcuts }: Props): ReactE
             value={species.id}
             onChange={aimAt}
           />
-          <Button
-            testID="forecast-refresh"
-            iconOnly
-            icon="refresh"
-            label="Refresh"
-            busy={status.refreshing}
-            onPress={() => void refresh()}
-          />
+          <RefreshButton testID="forecast-refresh" />
         </View>
       </BiteCard>
       {place.kind !== 'position' && <UsePositionButton testID="forecast-my-position" />}

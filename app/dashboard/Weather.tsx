@@ -1,6 +1,6 @@
 import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { NoPlace } from '@/components/place/NoPlace';
@@ -9,9 +9,10 @@ import { Screen } from '@/components/Screen';
 import { Heading, Text } from '@/components/Text';
 import { HourHeadings, HourRow } from '@/components/weather/HourRow';
 import { PressureChart } from '@/components/weather/PressureChart';
+import { RefreshButton } from '@/components/weather/RefreshButton';
 import { WeatherCredit } from '@/components/weather/WeatherCredit';
 import { usePreferences } from '@/context/launcher';
-import { useForecast, useLogbook } from '@/context/logbook';
+import { useForecast } from '@/context/logbook';
 import { useWeatherStatus } from '@/context/useWeatherStatus';
 import type { Place } from '@/services/location/places';
 import { calendarDate, dayText } from '@/utils/time';
@@ -22,7 +23,6 @@ import { dataAgeText, weatherNotice } from '@/utils/weather/status';
 const FIRST_ROWS = 10;
 
 function PlaceWeather({ place }: { place: Place }): ReactElement {
-  const { refresh } = useLogbook();
   const { units } = usePreferences();
   const status = useWeatherStatus(place);
   const rows = useDeferredValue(Infinity, FIRST_ROWS);
@@ -40,13 +40,7 @@ function PlaceWeather({ place }: { place: Place }): ReactElement {
           </Text>
           <Text size="small">{dataAgeText(status)}</Text>
         </View>
-        <Button
-          iconOnly
-          icon="refresh"
-          label="Refresh"
-          busy={status.refreshing}
-          onPress={() => void refresh()}
-        />
+        <RefreshButton />
       </View>
       <Notice alarm testID="pressure-banner" text={snapshot && sharpChangeWarning(snapshot, now)} />
       <Notice text={weatherNotice(status, units)} />

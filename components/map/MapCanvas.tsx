@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useNow, usePreferences } from '@/context/launcher';
+import { usePreferences } from '@/context/launcher';
 import { useLogbook, useWhereabouts } from '@/context/logbook';
+import { useIsPresent } from '@/context/useIsPresent';
 import { useTask } from '@/context/useTask';
 import { hasMapProvider } from '@/services/mapProvider';
-import { isPresent } from '@/utils/geography';
+
 import { MAX_ZOOM, MIN_ZOOM, SPOT_ZOOM } from '@/utils/map/viewport';
 import { clamp } from '@/utils/numbers';
 import { Button } from '../Button';
@@ -39,7 +40,7 @@ export function MapCanvas({
   const { view, goal, size, setSize, moveTo, onViewChange } = map;
   const { locator } = useLogbook();
   const { fix } = useWhereabouts();
-  const now = useNow();
+  const fixIsPresent = useIsPresent(fix);
   const { provider, fallback, onLoaded, retry } = useSurfaceChoice();
   const { mapStyle } = usePreferences();
   const locating = useTask();
@@ -52,7 +53,7 @@ export function MapCanvas({
       size,
       onViewChange,
       fix,
-      fixIsPresent: !!fix && isPresent(fix, now),
+      fixIsPresent,
     };
   const zoomBy = (levels: number): void => {
     if (view) moveTo({ ...view, zoom: clamp(view.zoom + levels, MIN_ZOOM, MAX_ZOOM) });

@@ -7,5 +7,5 @@ export function placeText(place: Place, now: number): { name: string; detail: st
   if (place.kind === 'spot') return { name: place.name, detail: `Saved spot · ${where}` };
   if (place.kind === 'point') return { name: 'Picked point', detail: where };
   const taken = `at ${clockText(place.takenAt)} ${relativeDayText(place.takenAt, now)}`;
-  return { name: 'My position', detail: isPresent(place, now) ? where : `${where} ${taken}` };
+  return { name: isPresent(place, now) ? 'My position' : `My position ${taken}`, detail: where };
 }

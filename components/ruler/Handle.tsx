@@ -44,13 +44,20 @@ export function Handle({
   // Measured from where the finger came down, so the first points of a drag are not lost.
   const pan = Gesture.Pan()
     .minDistance(0)
-    .onBegin(({ absoluteY }) => grabbed.set(absoluteY - position.get()))
+    .onBegin(({ absoluteY }) => {
+      'worklet';
+      grabbed.set(absoluteY - position.get());
+    })
     .onUpdate(({ absoluteY }) => {
+      'worklet';
       const next = Math.min(max, Math.max(min, absoluteY - (grabbed.get() ?? 0)));
       position.set(next);
       scheduleOnRN(onMove, next);
     })
-    .onFinalize(() => grabbed.set(null));
+    .onFinalize(() => {
+      'worklet';
+      grabbed.set(null);
+    });
   const lineMotion = useAnimatedStyle(() => ({ transform: [{ translateY: position.get() }] }));
   // At the ends of the scale the grip stops short, to stay on screen.
   const gripMotion = useAnimatedStyle(() => ({
@@ -65,7 +72,7 @@ export function Handle({
           testID={testID}
           collapsable={false}
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={Math.round(min)}
           aria-valuemax={Math.round(max)}

@@ -5,7 +5,7 @@ import { discardTemporary, movePhotoIn } from './folder';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-export class AccessDenied extends Error {
+class AccessDenied extends Error {
   constructor(source: PhotoSource) {
     super(
       `${source === 'camera' ? 'Camera' : 'Photo'} access is off. To turn it on, open your phone’s Settings, find Fishing Assistant and allow ${source === 'camera' ? 'Camera' : 'Photos'}. The catch saves without a photo too.`,

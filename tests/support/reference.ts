@@ -7,4 +7,4 @@ const FOLDER = resolve(process.env.REFERENCE_DATA ?? '../shared/data');
 
 export const hasReference = existsSync(FOLDER);
 
-export const reference = (name) => readFileSync(resolve(FOLDER, name), 'utf8');
+export const reference = (name: string): string => readFileSync(resolve(FOLDER, name), 'utf8');

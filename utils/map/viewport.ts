@@ -24,7 +24,7 @@ export const WHOLE_WORLD: Viewport = { lat: 30, lon: 0, zoom: 1.5 };
 
 const EDGE_LATITUDE = 85.05112878;
 
-export const worldPoints = (zoom: number): number => TILE * 2 ** zoom;
+const worldPoints = (zoom: number): number => TILE * 2 ** zoom;
 
 export function project({ lat, lon }: Point): XY {
   const sine = Math.sin(clamp(lat, -EDGE_LATITUDE, EDGE_LATITUDE) * RADIAN);

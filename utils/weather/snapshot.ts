@@ -18,7 +18,7 @@ export type WeatherSnapshot = Point & { id: string; fetchedAt: number; hours: We
 
 export const REFRESH_AFTER = 30 * MINUTE;
 export const STALE_AFTER = 6 * HOUR;
-export const EXPIRES_AFTER = 72 * HOUR;
+const EXPIRES_AFTER = 72 * HOUR;
 
 /** A position to two decimals, about a kilometre: all that weather ever knows of a place. */
 export function weatherCell({ lat, lon }: Point): Point & { id: string } {

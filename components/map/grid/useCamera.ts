@@ -108,6 +108,7 @@ export function useCamera({
     .minDistance(6)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       const { x, y } = drag.get();
       drag.set({ x: x + changeX, y: y + changeY });
       // With most of the world in view, markers must change sides as it turns.
@@ -118,17 +119,23 @@ export function useCamera({
   const pinch = Gesture.Pinch()
     // The event's own focal point is measured from the page on web, and from the view on phones.
     .onTouchesMove(({ allTouches: [a, b] }) => {
+      'worklet';
       if (b) focus.set(fromMiddle({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 }));
     })
     .onChange(({ scaleChange }) => {
+      'worklet';
       if (scaleChange > 0) rebase(Math.log2(scaleChange), focus.get());
       report(false);
     })
     .onEnd(settle);
   const hold = Gesture.LongPress()
     .minDuration(450)
-    .onStart((finger) => scheduleOnRN(onHoldAt, frame.get(), fromMiddle(finger)));
+    .onStart((finger) => {
+      'worklet';
+      scheduleOnRN(onHoldAt, frame.get(), fromMiddle(finger));
+    });
   const tap = Gesture.Tap().onEnd((finger, success) => {
+    'worklet';
     if (success) scheduleOnRN(onTapAt, frame.get(), fromMiddle(finger));
   });
 
