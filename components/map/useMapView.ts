@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { Size, Viewport } from '@/utils/map/viewport';
 import type { SurfaceProps } from './surface';
 
@@ -23,8 +23,10 @@ export function useMapView(
   if (first) setView(first);
 
   function onViewChange(next: Viewport, settled: boolean): void {
+    // While a finger moves the map, new markers are drawn in slices between its frames.
+    if (!settled) return startTransition(() => setView(next));
     setView(next);
-    if (settled) onSettle?.(next);
+    onSettle?.(next);
   }
   function moveTo(next: Viewport): void {
     setGoal({ ...next });

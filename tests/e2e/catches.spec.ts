@@ -135,3 +135,13 @@ test('a photo is stored without its metadata, and an abandoned one is removed', 
     1024,
   );
 });
+
+test('the catch list is where it was left after a visit to a catch', async ({ app }) => {
+  await app.page.setViewportSize(SMALL_PHONE);
+  await app.start();
+  for (const length of ['41', '42', '43']) await app.addCatch('pike', { 'catch-length': length });
+  const oldest = app.id('catch-row').filter({ hasText: '41 cm' });
+  await oldest.click();
+  await app.back();
+  await expect(oldest).toBeInViewport();
+});

@@ -99,3 +99,18 @@ test('the card never hides its own marker', async ({ app }) => {
   const card = (await app.id('spot-card').boundingBox())!;
   expect(card.y + card.height).toBeLessThan((await marker(app)).y);
 });
+
+test('after several drags, a finger held on the grid still lands where it touched', async ({
+  app,
+  context,
+}) => {
+  const start = await oneSpot(app);
+  await app.drag(start, 60, 90);
+  await app.drag({ x: 100, y: 500 }, -120, 70);
+  const touchPoints = [await marker(app)];
+  const devtools = await context.newCDPSession(app.page);
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(app.id('spot-lat')).toHaveValue(/^52\.52(30|31)/);
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(app.id('spot-lon')).toHaveValue(/^13\.417[12]/);
+});

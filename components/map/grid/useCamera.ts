@@ -90,15 +90,15 @@ export function useCamera({
   };
   const settle = (): void => {
     'worklet';
-    rebase(0, STILL);
     report(true);
   };
 
   useGoal(goal, (target) => {
-    const [from, to] = [frame.get(), toFrame(target)];
+    const [from, to] = [moved(frame.get(), drag.get()), toFrame(target)];
     const near =
       Math.hypot(to.x - from.x, to.y - from.y) * TILE * 2 ** from.zoom < height &&
       Math.abs(to.zoom - from.zoom) <= 2;
+    frame.set(from);
     drag.set(STILL);
     reported.set(to);
     frame.set(near ? withTiming(to, { duration: 180 }) : to);
@@ -109,10 +109,12 @@ export function useCamera({
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       'worklet';
-      const { x, y } = drag.get();
-      drag.set({ x: x + changeX, y: y + changeY });
-      // With most of the world in view, markers must change sides as it turns.
-      if (Math.abs(x) > 0.05 * TILE * 2 ** frame.get().zoom) rebase(0, STILL);
+      const [x, y] = [drag.get().x + changeX, drag.get().y + changeY];
+      drag.set({ x, y });
+      // With most of the world in view, markers must change sides as it turns, and it has an edge.
+      const world = TILE * 2 ** frame.get().zoom;
+      const pastPole = Math.abs(frame.get().y - y / world - 0.5) > 0.5;
+      if (Math.abs(x) > 0.05 * world || pastPole) rebase(0, STILL);
       report(false);
     })
     .onEnd(settle);
@@ -132,11 +134,11 @@ export function useCamera({
     .minDuration(450)
     .onStart((finger) => {
       'worklet';
-      scheduleOnRN(onHoldAt, frame.get(), fromMiddle(finger));
+      scheduleOnRN(onHoldAt, moved(frame.get(), drag.get()), fromMiddle(finger));
     });
   const tap = Gesture.Tap().onEnd((finger, success) => {
     'worklet';
-    if (success) scheduleOnRN(onTapAt, frame.get(), fromMiddle(finger));
+    if (success) scheduleOnRN(onTapAt, moved(frame.get(), drag.get()), fromMiddle(finger));
   });
 
   function zoomAt(levels: number, at: XY): void {
