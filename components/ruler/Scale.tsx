@@ -24,7 +24,7 @@ export function Scale({
         strokeWidth={1}
       />
       {ticks
-        .filter(({ rank }) => rank === 2)
+        .filter(({ at, rank }) => rank === 2 && at < length - 8)
         .map(({ at, whole }) => (
           <SvgText
             key={whole}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useLogbook } from '@/context/logbook';
+import { useForecast, useLogbook } from '@/context/logbook';
 import { Text } from '../Text';
 
 export function WeatherCredit(): ReactElement | null {
   const { credit } = useLogbook().weather;
-  return credit ? (
+  const { snapshot } = useForecast();
+  return credit && snapshot ? (
     <Text size="tiny" className="text-center">
       {credit}
     </Text>
