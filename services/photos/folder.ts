@@ -27,11 +27,10 @@ export const listPhotos = async (): Promise<string[]> =>
 
 export const removePhoto = async (name: string): Promise<void> => remove(new File(folder(), name));
 
-/** The two cache folders hold a photo only if the app was killed while importing it. */
+/** Where an import leaves a photo if the app is killed. iOS's picker may use the cache's top level. */
+const LEFT_IN_CACHE = /^Image(Picker|Manipulator)$|\.(jpe?g|png|hei[cf]|webp|gif|tiff?|bmp|avif)$/i;
+
 export async function removeAllPhotos(): Promise<void> {
-  [
-    folder(),
-    new Directory(Paths.cache, 'ImagePicker'),
-    new Directory(Paths.cache, 'ImageManipulator'),
-  ].forEach(remove);
+  const cached = Paths.cache.exists ? Paths.cache.list() : [];
+  [folder(), ...cached.filter(({ name }) => LEFT_IN_CACHE.test(name))].forEach(remove);
 }

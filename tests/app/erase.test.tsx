@@ -21,8 +21,15 @@ async function launchFull() {
       await vault.spots.save(aSpot());
       await vault.catches.save(aCatch({ photoUri: 'a.jpg', spotId: 'spot' }));
       await vault.plans.save(aPlan());
-      mkdirSync(onDevice('documents', 'photos'));
-      writeFileSync(onDevice('documents', 'photos', 'a.jpg'), 'pixels');
+      for (const folder of [
+        'documents/photos',
+        'cache',
+        'cache/ImagePicker',
+        'cache/ImageManipulator',
+      ]) {
+        mkdirSync(onDevice(folder));
+        writeFileSync(onDevice(folder, 'a.jpg'), 'pixels');
+      }
     },
   });
   [oldKey, oldRow] = [
