@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 import { useCatches, useSpots } from '@/context/logbook';
@@ -13,7 +13,8 @@ export function BaitField<Fields extends FieldValues>(bound: Bound<Fields>): Rea
   } = useController(bound);
   const spots = useSpots().items;
   const catches = useCatches().items;
-  const ranked = rankBaits(spots, catches);
+  // By hand, since the compiler would rank them all again on every keystroke.
+  const ranked = useMemo(() => rankBaits(spots, catches), [spots, catches]);
   const suggestions = suggestBaits(ranked, value);
   return (
     <View className="gap-1.5">

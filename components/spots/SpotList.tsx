@@ -1,10 +1,11 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSpots, useWhereabouts } from '@/context/logbook';
+import { useSortedSpots } from '@/context/useSortedSpots';
 import { choicesOf, orNone } from '@/utils/choices';
 import { distanceM } from '@/utils/geography';
 import { BOTTOM_TYPES, type BottomType, type Spot } from '@/utils/records';
-import { filterSpots, sortSpots } from '@/utils/spotList';
+import { filterSpots } from '@/utils/spotList';
 import { counted } from '@/utils/text';
 import { Empty } from '../Empty';
 import { SearchInput } from '../Field';
@@ -30,8 +31,8 @@ export function SpotList({ header, rowID, onPress }: Props): ReactElement {
   const [bottom, setBottom] = useState<BottomType | ''>('');
   const searched = useDeferredValue(query);
 
-  const sorted = sortSpots(spots.items, from);
-  const found = filterSpots(sorted, searched, bottom);
+  const sorted = useSortedSpots(from);
+  const found = useMemo(() => filterSpots(sorted, searched, bottom), [sorted, searched, bottom]);
   const empty =
     sorted.length === 0 ? (
       <Empty

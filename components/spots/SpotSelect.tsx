@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePreferences } from '@/context/launcher';
-import { useSpots, useWhereabouts } from '@/context/logbook';
+import { useWhereabouts } from '@/context/logbook';
+import { useSortedSpots } from '@/context/useSortedSpots';
 import { orNone } from '@/utils/choices';
-import { sortSpots, spotChoices } from '@/utils/spotList';
+import { spotChoices } from '@/utils/spotList';
 import { counted } from '@/utils/text';
 import { SearchInput } from '../Field';
 import { Select, type SelectProps } from '../Select';
@@ -17,10 +18,10 @@ const SEARCH_FROM = 12;
 export function SpotSelect({ none, ...select }: Props): ReactElement {
   const { units } = usePreferences();
   const { fix } = useWhereabouts();
-  const spots = useSpots().items;
+  const spots = useSortedSpots(fix);
   const [query, setQuery] = useState('');
-  const sorted = sortSpots(spots, fix);
-  const { choices, matches } = spotChoices(sorted, query, select.value, fix, units);
+
+  const { choices, matches } = spotChoices(spots, query, select.value, fix, units);
   return (
     <View className="gap-1.5">
       <Select {...select} choices={orNone(none, choices)} />
