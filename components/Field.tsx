@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { palette } from './theme';
 
 type LabelledProps = {
-  label?: string;
+  label: string;
   error?: string | null;
   testID?: string;
   className?: string;
@@ -21,11 +21,9 @@ export function Labelled({
 }: LabelledProps): ReactElement {
   return (
     <View className={`gap-1 ${className}`}>
-      {label && (
-        <Text size="small" strong>
-          {label}
-        </Text>
-      )}
+      <Text size="small" strong>
+        {label}
+      </Text>
       {children}
       {!!error && (
         <Text

@@ -9,7 +9,7 @@ type Props = {
   aside?: string | null;
   icon?: IconName;
   onPress: () => void;
-  className?: string;
+
   testID?: string;
 };
 
@@ -19,13 +19,13 @@ export function ListRow({
   detail,
   aside,
   icon,
-  className = '',
+
   ...pressable
 }: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      className={`min-h-12 flex-row items-center gap-2 rounded-xl border-2 border-ink bg-white px-3 py-2 active:opacity-60 ${className}`}
+      className="min-h-12 flex-row items-center gap-2 rounded-xl border-2 border-ink bg-white px-3 py-2 active:opacity-60"
       {...pressable}
     >
       {icon && <Icon name={icon} />}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useSpot } from '@/context/useSpot';
 import { zoneName } from '@/services/clock';
-import { bodiesUp, calendarDays, illumination, type SkyEvent } from '@/utils/astronomy';
+import { bodiesUp, calendarDays, type SkyEvent } from '@/utils/astronomy';
+import { moonText } from '@/utils/bite/readings';
 import type { Point } from '@/utils/geography';
 import type { Plan } from '@/utils/records';
 import { clockText, dayText, spanText, type CalendarDate } from '@/utils/time';
@@ -75,7 +76,7 @@ export function DaySheet({ place, date, plans, onPlan, onClose }: Props): ReactE
         value={
           day.syzygy
             ? `${dayPhaseName(day)} at ${clockText(day.syzygy.time)}`
-            : `${dayPhaseName(day)}, ${Math.round(100 * illumination(day.moonPhase))}% lit`
+            : moonText(day.moonPhase)
         }
         icon={<MoonIcon phase={day.moonPhase} lat={place.lat} />}
       />

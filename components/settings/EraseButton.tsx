@@ -9,7 +9,7 @@ export function EraseButton(): ReactElement {
       testID="erase-all"
       label="Erase all data"
       question="Erase everything?"
-      consequence="Every spot, catch, photo, plan and setting on this device is deleted, with the key that opens them. There is no copy anywhere, and no undo."
+      consequence="Every spot, catch, photo, plan and setting on this device is deleted, with the key that opens them. This cannot be undone."
       onConfirm={() => launcher.erase()}
     />
   );
