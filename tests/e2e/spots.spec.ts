@@ -156,7 +156,7 @@ test('Spot Detail copies both notations, and editing in feet changes no value', 
 test('the browser’s storage holds no name, note or coordinate, and erase empties it', async ({
   app,
 }) => {
-  const everything = () =>
+  const readOnce = () =>
     app.page.evaluate(async () => {
       const read = async (folder) => {
         const parts = [];
@@ -168,6 +168,12 @@ test('the browser’s storage holds no name, note or coordinate, and erase empti
       };
       return JSON.stringify(localStorage) + (await read(await navigator.storage.getDirectory()));
     });
+  // The browser refuses to read a file that the app writes to meanwhile.
+  async function everything() {
+    let text;
+    await expect(async () => void (text = await readOnce())).toPass({ timeout: 15_000 });
+    return text;
+  }
   app.server.answer = json(weatherReply(Date.now()));
   await app.start();
   await app.addSpot('Reed bay', '61.4827, 25.7316', { 'spot-notes': 'Hidden reef '.repeat(500) });
