@@ -19,10 +19,11 @@ export async function removeCatch({ catches }: Vault, fish: Catch): Promise<void
   await dropPhoto(fish.photoUri);
 }
 
-/** Loads the catches, then removes photos that a kill left without one. */
-export async function loadCatches({ catches }: Vault): Promise<void> {
+/** Loads the spots and the catches, then removes photos that a kill left without a catch. */
+export async function loadAndSweep({ spots, catches }: Vault): Promise<void> {
   // Listed first, so that a photo in a form that is open by now is not among them.
   const photos = await listPhotos().catch(() => []);
+  await spots.load();
   await catches.load();
   const { items, loaded, damaged } = catches.get();
   if (!loaded || damaged > 0 || photos.length === 0) return;

@@ -1,4 +1,4 @@
-import { loadCatches } from './catchLog';
+import { loadAndSweep } from './catchLog';
 import { isLocationAllowed, Locator } from './location/locator';
 import { Places } from './location/places';
 import { openVault, type Vault } from './storage/vault';
@@ -52,7 +52,7 @@ export async function openLogbook(): Promise<Logbook> {
     forecaster,
     weather,
     undo,
-    preload: () => (preloading ??= vault.spots.load().then(() => loadCatches(vault))),
+    preload: () => (preloading ??= loadAndSweep(vault)),
     resume() {
       void locator.locate({ ask: false });
       void forecaster.refreshIfDue();

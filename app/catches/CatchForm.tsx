@@ -38,6 +38,7 @@ export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'
     caughtAt: Date.now(),
     ...route.params.start,
   }));
+  const [copyingPhoto, setCopyingPhoto] = useState(false);
   const fromRuler = start.measuredWithRuler && !route.params.start.id;
 
   const { form, entry } = useEntryForm({
@@ -57,7 +58,12 @@ export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'
   } = useController({ control, name: 'photoUri' });
 
   return (
-    <FormScreen entry={entry} saveLabel="Save catch" saveID="catch-save">
+    <FormScreen
+      entry={entry}
+      waiting={copyingPhoto}
+      saveLabel={copyingPhoto ? 'Adding the photo…' : 'Save catch'}
+      saveID="catch-save"
+    >
       <SelectField
         control={control}
         name="species"
@@ -86,6 +92,7 @@ export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'
       <PhotoField
         name={photo}
         onChange={setPhoto}
+        onCopying={setCopyingPhoto}
         isSaved={(name) => vault.catches.peek(start.id)?.photoUri === name}
       />
       <SpotField control={control} name="spotId" label="Spot" testID="catch-spot" />

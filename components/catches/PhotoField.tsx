@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTask } from '@/context/useTask';
 import { dropPhoto } from '@/services/catchLog';
-import { importPhoto, type PhotoSource } from '@/services/photos/importPhoto';
+import { choosePhoto, importPhoto, type PhotoSource } from '@/services/photos/importPhoto';
 import { Button } from '../Button';
 import { Labelled } from '../Field';
 import { Notice } from '../Notice';
@@ -14,9 +14,11 @@ type Props = {
   onChange: (name: string) => void;
   /** Whether a photo belongs to the stored catch. Any other is removed once it is not wanted. */
   isSaved: (name: string) => boolean;
+  /** Told while a chosen photo is being copied, when a save would leave it out. */
+  onCopying: (copying: boolean) => void;
 };
 
-export function PhotoField({ name, onChange, isSaved }: Props): ReactElement {
+export function PhotoField({ name, onChange, isSaved, onCopying }: Props): ReactElement {
   const task = useTask();
   const draft = useRef({ name: '', open: true, isSaved });
   useEffect(() => {
@@ -28,15 +30,22 @@ export function PhotoField({ name, onChange, isSaved }: Props): ReactElement {
     };
   }, []);
 
-  async function replace(next: string | null): Promise<void> {
-    if (next === null) return;
+  async function replace(next: string): Promise<void> {
     if (!draft.current.open) return dropPhoto(next);
     const previous = draft.current.name;
     draft.current.name = next;
     onChange(next);
     await dropPhoto(previous);
   }
-  const add = (source: PhotoSource): void => task.run(() => importPhoto(source).then(replace));
+  const add = (source: PhotoSource): void =>
+    task.run(async () => {
+      const original = await choosePhoto(source);
+      if (!original) return;
+      onCopying(true);
+      await importPhoto(original)
+        .then(replace)
+        .finally(() => onCopying(false));
+    });
 
   return (
     <Labelled label="Photo">

@@ -9,13 +9,20 @@ import { Confirm } from '../Confirm';
 import { Notice } from '../Notice';
 import type { Entry } from './useEntryForm';
 
-type Props = { entry: Entry; saveLabel: string; saveID: string; children: ReactNode };
+type Props = {
+  entry: Entry;
+  saveLabel: string;
+  saveID: string;
+  /** Holds Save back while part of the entry is still on its way. */
+  waiting?: boolean;
+  children: ReactNode;
+};
 
 /** Room above the keyboard for the Save bar and the message under the focused field. */
 const KEYBOARD_CLEARANCE = 130;
 
 /** Fields that scroll clear of the keyboard, Save riding on top of it, and a question before leaving. */
-export function FormScreen({ entry, saveLabel, saveID, children }: Props): ReactElement {
+export function FormScreen({ entry, saveLabel, saveID, waiting, children }: Props): ReactElement {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -46,7 +53,8 @@ export function FormScreen({ entry, saveLabel, saveID, children }: Props): React
             testID={saveID}
             kind="main"
             label={saveLabel}
-            busy={entry.busy}
+            busy={entry.busy || waiting}
+            disabled={waiting}
             onPress={entry.submit}
           />
         </View>

@@ -15,7 +15,10 @@ class AccessDenied extends Error {
 
 const LONGEST_SIDE = 2048;
 
-async function choose(source: PhotoSource): Promise<ImagePicker.ImagePickerAsset | undefined> {
+/** Lets the user take or choose a photo. Undefined if they back out. */
+export async function choosePhoto(
+  source: PhotoSource,
+): Promise<ImagePicker.ImagePickerAsset | undefined> {
   // The system's gallery picker hands over one photo, and needs no permission for it.
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
     throw new AccessDenied(source);
@@ -27,13 +30,8 @@ async function choose(source: PhotoSource): Promise<ImagePicker.ImagePickerAsset
   return assets?.[0];
 }
 
-/**
- * Lets the user take or choose a photo and stores a copy, returning its name, or null if they
- * backed out. The copy is encoded anew from the pixels, which leaves all metadata behind.
- */
-export async function importPhoto(source: PhotoSource): Promise<string | null> {
-  const original = await choose(source);
-  if (!original) return null;
+/** Stores a copy and returns its name. It is encoded anew from the pixels, leaving all metadata behind. */
+export async function importPhoto(original: ImagePicker.ImagePickerAsset): Promise<string> {
   const editor = ImageManipulator.manipulate(original.uri);
   try {
     if (Math.max(original.width, original.height) > LONGEST_SIDE) {

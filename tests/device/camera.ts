@@ -30,7 +30,10 @@ export const ImageManipulator = {
     release() {},
     renderAsync: async () => ({
       release() {},
-      saveAsync: async () => ({ uri: cacheFile('ImageManipulator', 'pixels') }),
+      async saveAsync() {
+        await device.camera.whileEncoding?.();
+        return { uri: cacheFile('ImageManipulator', 'pixels') };
+      },
     }),
   }),
 };

@@ -17,7 +17,7 @@ const fresh = () => ({
     watchers: new Set(),
   },
   lock: { level: 1, answer: { success: true }, prompts: 0 },
-  camera: { granted: true, whileOpen: null },
+  camera: { granted: true, whileOpen: null, whileEncoding: null },
   network: { online: true, listeners: new Set() },
   hiddenInSwitcher: false,
   mapMoves: [],

@@ -104,6 +104,15 @@ test('Undo lasts ten seconds for each deleted spot', async () => {
   expect(offered()).toEqual(['b']);
 });
 
+test('a photo added to a form while the spots are still loading is not swept up', async () => {
+  const photos = onDevice('documents', 'photos');
+  mkdirSync(photos);
+  device.beforeSql = () => writeFileSync(`${photos}/draft.jpg`, '');
+  await book.preload();
+  device.beforeSql = null;
+  expect(readdirSync(photos)).toEqual(['draft.jpg']);
+});
+
 test('a photo left without a catch is swept up, unless a damaged catch might own it', async () => {
   const photos = onDevice('documents', 'photos');
   mkdirSync(photos);
