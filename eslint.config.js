@@ -3,23 +3,29 @@ const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Imports run one way. A layer is forbidden the layers above it, by alias or by relative path. */
-const layer = (name, above, packages = []) => ({
+const layer = (name, above, more = []) => ({
   files: [`${name}/**`],
   rules: {
     'no-restricted-imports': [
       'error',
       {
         patterns: [
-          {
-            regex: `^(@/|(\\.\\./)+)(${above.join('|')})(/|$)`,
+          ...above.map((folder) => ({
+            regex: `^(@/|(\\.\\./)+)${folder}(/|$)`,
             message: `${name}/ sits below it.`,
-          },
-          ...packages,
+          })),
+          ...more,
         ],
       },
     ],
   },
 });
+
+const PRESSABLE = {
+  regex: '^react-native$',
+  importNamePattern: '^(Pressable|Touchable)',
+  message: 'Use Tappable, which guards against double taps.',
+};
 
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
@@ -32,7 +38,23 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  layer('components', ['app']),
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'never',
+        },
+      ],
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
+    },
+  },
+  layer('app', [], [PRESSABLE]),
+  { ...layer('components', ['app'], [PRESSABLE]), ignores: ['components/Tap*.tsx'] },
   layer('context', ['app', 'components']),
   layer('services', ['app', 'components', 'context']),
   layer(

@@ -10,39 +10,43 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ICON_FONT } from '@/components/Icon';
 import { LockCover } from '@/components/LockCover';
+import { TapShield } from '@/components/TapShield';
 import { FONTS, palette } from '@/components/theme';
-import { LauncherContext } from '@/context/launcher';
-import { Launcher } from '@/services/launcher';
+import { CoreServicesContext } from '@/context/useCoreServices';
+import { createCoreServices, run } from '@/services/core';
 import Gate from './Gate';
 
 void SplashScreen.preventAutoHideAsync();
 
 export default function App(): ReactElement {
-  const [launcher] = useState(() => new Launcher());
+  const [core] = useState(createCoreServices);
   const [fontsLoaded, fontError] = useFonts({
     [FONTS.body]: Nunito_500Medium,
     [FONTS.strong]: Nunito_800ExtraBold,
     ...ICON_FONT,
   });
   useEffect(() => {
-    const stop = launcher.start();
+    const stop = run(core);
     return () => void stop();
-  }, [launcher]);
+  }, [core]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.lagoon }}>
+    <GestureHandlerRootView
+      style={{ flex: 1, overflow: 'hidden', backgroundColor: palette.lagoon }}
+    >
       <SafeAreaProvider>
         <KeyboardProvider preload={false}>
           <StatusBar style="dark" />
-          <LauncherContext value={launcher}>
+          <CoreServicesContext value={core}>
             {(fontsLoaded || fontError) && (
               <LockCover>
                 <Gate />
               </LockCover>
             )}
-          </LauncherContext>
+          </CoreServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }

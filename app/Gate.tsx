@@ -2,9 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { navigationTheme } from '@/components/theme';
-import { useLauncher, useLockState, usePreferences, useStore } from '@/context/launcher';
-import { LogbookContext } from '@/context/logbook';
-import { TargetSpecies } from '@/context/targetSpecies';
+import { useCoreServices } from '@/context/useCoreServices';
+import { useLockState } from '@/context/useLockState';
+import { usePreferences } from '@/context/usePreferences';
+import { ServicesContext } from '@/context/useServices';
+import { useStore } from '@/context/useStore';
+import { TargetSpecies } from '@/context/useTarget';
 import LaunchFailure from './LaunchFailure';
 import MainNavigator from './MainNavigator';
 import OnboardingNavigator from './onboarding/OnboardingNavigator';
@@ -13,23 +16,23 @@ import OnboardingNavigator from './onboarding/OnboardingNavigator';
 const TITLE = { formatter: () => 'Fishing Assistant' };
 
 export default function Gate(): ReactElement | null {
-  const { logbook, failure } = useStore(useLauncher());
+  const { services, failure } = useStore(useCoreServices().startup);
   const { locked } = useLockState();
   const { onboarded } = usePreferences();
-  const somethingToShow = !!logbook || !!failure || locked;
+  const somethingToShow = !!services || !!failure || locked;
   useEffect(() => {
     if (somethingToShow) SplashScreen.hide();
   }, [somethingToShow]);
 
   if (failure) return <LaunchFailure {...failure} />;
-  if (!logbook) return null;
+  if (!services) return null;
   return (
-    <LogbookContext value={logbook}>
+    <ServicesContext value={services}>
       <TargetSpecies>
         <NavigationContainer theme={navigationTheme} documentTitle={TITLE}>
           {onboarded ? <MainNavigator /> : <OnboardingNavigator />}
         </NavigationContainer>
       </TargetSpecies>
-    </LogbookContext>
+    </ServicesContext>
   );
 }

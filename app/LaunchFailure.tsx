@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { Empty } from '@/components/Empty';
 import { Screen } from '@/components/Screen';
 import { EraseButton } from '@/components/settings/EraseButton';
-import { useLauncher } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
 
 export default function LaunchFailure({
   text,
@@ -12,11 +12,11 @@ export default function LaunchFailure({
   text: string;
   erasable: boolean;
 }): ReactElement {
-  const launcher = useLauncher();
+  const { startup } = useCoreServices();
   return (
     <Screen centred>
       <Empty testID="launch-failure" icon="key-outline" title="Your data did not open" text={text}>
-        <Button kind="main" label="Retry" onPress={() => void launcher.open()} />
+        <Button kind="main" label="Retry" onPress={() => void startup.open()} />
         {erasable && <EraseButton />}
       </Empty>
     </Screen>

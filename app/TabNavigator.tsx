@@ -11,8 +11,8 @@ import { palette } from '@/components/theme';
 import Calendar from './calendar/Calendar';
 import Stats from './catches/Stats';
 import Dashboard from './dashboard/Dashboard';
+import SpotMap from './map/SpotMap';
 import type { ScreenProps, TabRoutes } from './routes';
-import SpotMap from './spots/SpotMap';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

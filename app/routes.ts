@@ -1,10 +1,15 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Guide } from '@/utils/guides';
-import type { Recipe } from '@/utils/recipes';
-import type { Catch, Plan, Spot } from '@/utils/records';
-import type { CalendarDate } from '@/utils/time';
+import type { CalendarRoutes } from './calendar/screens';
+import type { CatchRoutes } from './catches/screens';
+import type { CookbookRoutes } from './cookbook/screens';
+import type { GuideRoutes } from './guides/screens';
+import type { MapRoutes } from './map/screens';
+import type { RulerRoutes } from './ruler/screens';
+import type { SettingsRoutes } from './settings/screens';
+import type { SpotRoutes } from './spots/screens';
+import type { WeatherRoutes } from './weather/screens';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -14,25 +19,16 @@ export type TabRoutes = {
   Stats: undefined;
 };
 
-export type MainRoutes = {
-  Tabs: NavigatorScreenParams<TabRoutes>;
-  Weather: undefined;
-  Place: undefined;
-  Water: undefined;
-  /** A whole spot to edit, or the beginnings of a new one. */
-  SpotForm: { start: Partial<Spot>; accuracyM?: number | null };
-  SpotDetail: { id: string };
-  PlanForm: { start: Plan | { date: CalendarDate } };
-  CatchForm: { start: Partial<Catch> };
-  CatchDetail: { id: string };
-  Ruler: undefined;
-  Calibration: undefined;
-  Cookbook: undefined;
-  Recipe: { recipe: Recipe };
-  Guides: undefined;
-  Guide: { guide: Guide };
-  Settings: undefined;
-};
+/** A route carries a record's id, never the record. */
+export type MainRoutes = { Tabs: NavigatorScreenParams<TabRoutes> } & CalendarRoutes &
+  CatchRoutes &
+  CookbookRoutes &
+  GuideRoutes &
+  MapRoutes &
+  RulerRoutes &
+  SettingsRoutes &
+  SpotRoutes &
+  WeatherRoutes;
 
 /** No name may be in `MainRoutes` too, or the app would open on that screen after onboarding. */
 export type OnboardingRoutes = { Welcome: undefined; FirstCalibration: undefined };

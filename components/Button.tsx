@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { palette } from './theme';
 
 const KINDS = {
   plain: 'border-ink bg-white',
   main: 'border-ink bg-ink',
+  /** Confirms a deletion. */
   danger: 'border-alarm bg-alarm',
+  /** Leads to one, and is the quietest of its group. */
+  remove: 'border-transparent bg-white',
 };
+
+const TONES = { plain: 'ink', main: 'white', danger: 'white', remove: 'alarm' } as const;
 
 type Props = {
   label: string;
@@ -19,6 +25,7 @@ type Props = {
   iconOnly?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
   className?: string;
   testID?: string;
 };
@@ -32,10 +39,10 @@ export function Button({
   className = '',
   ...pressable
 }: Props): ReactElement {
-  const tone = kind === 'plain' ? 'ink' : 'white';
+  const tone = TONES[kind];
   const shape = iconOnly ? 'h-11 w-11' : 'min-h-12 px-3 py-1.5';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
@@ -52,6 +59,6 @@ export function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Choice } from '@/utils/choices';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 type Props<T> = {
@@ -20,7 +21,7 @@ export function Chips<T extends string>({
   return (
     <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
       {choices.map((choice) => (
-        <Pressable
+        <Tappable
           key={choice.value}
           role="radio"
           aria-checked={choice.value === value}
@@ -30,7 +31,7 @@ export function Chips<T extends string>({
           <Text size="small" strong tone={choice.value === value ? 'white' : 'ink'}>
             {choice.label}
           </Text>
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

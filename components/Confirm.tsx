@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useTask } from '@/context/useTask';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Notice } from './Notice';
 import { Overlay } from './Overlay';
+import { DOUBLE_TAP_MS } from './TapShield';
 import { Text, Title } from './Text';
 
 type Props = {
@@ -19,6 +20,13 @@ type Props = {
 
 export function Confirm({ title, text, yes, no = 'Cancel', onYes, onNo }: Props): ReactElement {
   const task = useTask();
+  // A finger that slipped onto the button behind this may come down again anywhere.
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Overlay label={title} onClose={onNo}>
       <ScrollView className="bg-ink/50" contentContainerClassName="grow justify-center p-5">
@@ -32,6 +40,7 @@ export function Confirm({ title, text, yes, no = 'Cancel', onYes, onNo }: Props)
             kind="danger"
             label={yes}
             busy={task.busy}
+            disabled={!armed}
             onPress={() => task.run(onYes)}
           />
         </Card>

@@ -24,7 +24,7 @@ export function DeleteButton({
     <>
       <Button
         testID={testID}
-        kind="danger"
+        kind="remove"
         icon="trash-outline"
         label={label}
         onPress={() => setAsking(true)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 type Props = {
@@ -23,7 +24,7 @@ export function ListRow({
   ...pressable
 }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       className="min-h-12 flex-row items-center gap-2 rounded-xl border-2 border-ink bg-white px-3 py-2 active:opacity-60"
       {...pressable}
@@ -45,6 +46,6 @@ export function ListRow({
         </Text>
       )}
       <Icon name="chevron-forward" size={18} />
-    </Pressable>
+    </Tappable>
   );
 }

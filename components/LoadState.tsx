@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Records } from '@/context/logbook';
+import type { Records } from '@/context/useRecords';
 import { counted } from '@/utils/text';
 import { Button } from './Button';
 import { Notice } from './Notice';

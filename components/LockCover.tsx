@@ -1,13 +1,14 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useLauncher, useLockState } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
+import { useLockState } from '@/context/useLockState';
 import { Button } from './Button';
 import { Empty } from './Empty';
 import { Notice } from './Notice';
 
 /** Hides its children while the app is locked or away. They stay mounted, so a form keeps its text. */
 export function LockCover({ children }: { children: ReactNode }): ReactElement {
-  const { lock } = useLauncher();
+  const { lock } = useCoreServices();
   const { locked, away, refusal } = useLockState();
   const covered = locked || away;
   useEffect(() => {

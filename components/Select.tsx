@@ -1,10 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import { useLockState } from '@/context/launcher';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useLockState } from '@/context/useLockState';
 import type { Choice } from '@/utils/choices';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { FONTS, palette } from './theme';
 
@@ -76,14 +77,14 @@ export function Select<T extends string>({
     );
   return (
     <>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${label}: ${chosen}`}
         onPress={() => setOpen(true)}
         className={`${frame} active:opacity-60`}
       >
         {face}
-      </Pressable>
+      </Tappable>
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           {picker}

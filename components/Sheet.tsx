@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { Tappable } from './Tappable';
 import { Title } from './Text';
 
 type Props = {
@@ -18,7 +19,7 @@ export function Sheet({ title, onClose, footer, testID, children }: Props): Reac
   return (
     <Overlay label={title} onClose={onClose}>
       <View className="flex-1 justify-end bg-ink/50">
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+        <Tappable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
         <View
           testID={testID}
           style={{ paddingBottom: bottom + 16 }}

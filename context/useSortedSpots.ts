@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import type { Point } from '@/utils/geography';
-import type { Spot } from '@/utils/records';
-import { sortSpots } from '@/utils/spotList';
-import { useSpots } from './logbook';
+import { sortSpots } from '@/utils/spots/list';
+import type { Spot } from '@/utils/spots/spot';
+import { useSpots } from './useSpots';
 
 /** Memoised by hand, since the compiler would sort again on every keystroke of a search. */
 export function useSortedSpots(from: Point | null): Spot[] {

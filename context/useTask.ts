@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { causeOf } from '@/utils/text';
+import { errorText } from '@/utils/errors';
 
 export type Task = {
   busy: boolean;
@@ -22,7 +22,7 @@ export function useTask(): Task {
     setBusy(true);
     setProblem(null);
     work()
-      .catch((error: unknown) => setProblem(causeOf(error)))
+      .catch((error: unknown) => setProblem(errorText(error)))
       .finally(() => {
         running.current = false;
         setBusy(false);

@@ -1,10 +1,11 @@
 import type { Point } from '@/utils/geography';
 import type { WeatherStatus } from '@/utils/weather/status';
-import { useNow } from './launcher';
-import { useForecast, useLogbook } from './logbook';
+import { useForecast } from './useForecast';
+import { useNow } from './useNow';
+import { useServices } from './useServices';
 
 export function useWeatherStatus(place: Point): WeatherStatus {
-  const { source, sample } = useLogbook().weather;
+  const { source, sample } = useServices().weather;
   const { snapshot, refreshing, problem } = useForecast();
   return {
     place,

@@ -1,4 +1,4 @@
-import type { Catch } from '@/utils/records';
+import type { Catch } from '@/utils/catches/catch';
 import { listPhotos, removePhoto } from './photos/folder';
 import type { Vault } from './storage/vault';
 

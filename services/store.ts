@@ -1,5 +1,7 @@
 /** A value that views can follow, in the shape that `useSyncExternalStore` takes. */
-export class Store<State extends object> {
+export type Readable<State> = { get: () => State; subscribe: (listener: () => void) => () => void };
+
+export class Store<State extends object> implements Readable<State> {
   private readonly listeners = new Set<() => void>();
 
   constructor(private current: State) {}

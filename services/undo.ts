@@ -1,4 +1,4 @@
-import type { Spot } from '@/utils/records';
+import type { Spot } from '@/utils/spots/spot';
 import { removeSpot, restoreSpot, type RemovedSpot } from './storage/spotRemoval';
 import type { Vault } from './storage/vault';
 import { Store } from './store';

@@ -1,3 +1,5 @@
+import type { Result } from './result';
+
 export const clamp = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
 
@@ -7,15 +9,12 @@ export function roundTo(value: number, decimals: number): number {
   return (Math.sign(value) * Math.round(Math.abs(value) * scale + 1e-7)) / scale + 0;
 }
 
-/** What came of something the user typed: its value, or why it was refused. */
-export type Reading<T> = { value: T } | { error: string };
-
 const LONGEST_NUMBER = 30;
 
 export const withPlainMinus = (text: string): string => text.replace(/[−‐‑‒–—]/g, '-');
 
 /** Reads a number with a decimal point or comma. Blank text is null. */
-export function readNumber(text: string): Reading<number | null> {
+export function readNumber(text: string): Result<number | null> {
   const typed = text.trim();
   if (typed === '') return { value: null };
   if (typed.length > LONGEST_NUMBER) return { error: 'That is too long to be a number.' };

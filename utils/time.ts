@@ -1,8 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
+import type { Formats } from './formats';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -23,17 +25,25 @@ export function daySpan(date: CalendarDate): Span {
   return { start: start.getTime(), end: startOfDay(addDays(start, 1)).getTime() };
 }
 
+type ClockFormat = Pick<Formats, 'hour12'>;
+
+/** Cut to the minute, as a clock shows it. */
+export const clockText = (time: number, { hour12 }: ClockFormat): string =>
+  format(time, hour12 ? 'h:mm\u00a0a' : 'HH:mm');
+
 /** Sky times carry seconds, so they are rounded to the minute, though never into the next day. */
-export function clockText(time: number): string {
-  const rounded = format(time + MINUTE / 2, 'HH:mm');
-  return rounded === '00:00' ? format(time, 'HH:mm') : rounded;
+export function skyClockText(time: number, formats: ClockFormat): string {
+  const rounded = time + MINUTE / 2;
+  return clockText(isSameDay(rounded, time) ? rounded : time, formats);
 }
 
 export const dayText = (time: number): string => format(time, 'EEE d MMM yyyy');
 
-export const momentText = (time: number): string => format(time, 'd MMM yyyy, HH:mm');
+export const momentText = (time: number, formats: ClockFormat): string =>
+  `${format(time, 'd MMM yyyy')}, ${clockText(time, formats)}`;
 
-export const spanText = ({ start, end }: Span): string => `${clockText(start)}–${clockText(end)}`;
+export const spanText = ({ start, end }: Span, formats: ClockFormat): string =>
+  `${skyClockText(start, formats)}–${skyClockText(end, formats)}`;
 
 export function relativeDayText(time: number, now: number): string {
   const days = differenceInCalendarDays(time, now);

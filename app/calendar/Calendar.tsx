@@ -11,8 +11,11 @@ import { NoPlace } from '@/components/place/NoPlace';
 import { placeText } from '@/components/place/placeText';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useNow, useZoneKey } from '@/context/launcher';
-import { useForecast, usePlans } from '@/context/logbook';
+import { useForecast } from '@/context/useForecast';
+import { useFormats } from '@/context/useFormats';
+import { useNow } from '@/context/useNow';
+import { usePlans } from '@/context/usePlans';
+import { useZoneKey } from '@/context/useZoneKey';
 import { calendarDate, type CalendarDate } from '@/utils/time';
 import type { TabProps } from '../routes';
 
@@ -23,6 +26,7 @@ const MONTHS = 4;
 const NARROW = { paddingHorizontal: 4 };
 
 export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactElement {
+  const formats = useFormats();
   const { place } = useForecast();
   const plans = usePlans();
   const now = useNow();
@@ -49,7 +53,7 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
       <View className="flex-row items-center gap-2 px-2">
         <Text size="small" className="flex-1">
           <Text size="small" strong>
-            {placeText(place, now).name}.
+            {placeText(place, now, formats).name}.
           </Text>{' '}
           More fish, better day.
         </Text>

@@ -4,7 +4,7 @@ import { DateField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SpotField } from '@/components/form/SpotField';
 import { useEntryForm } from '@/components/form/useEntryForm';
-import { useLogbook } from '@/context/logbook';
+import { useServices } from '@/context/useServices';
 import { newId } from '@/services/storage/vault';
 import { readPlan } from '@/utils/forms/plan';
 import { daySpan, DAY } from '@/utils/time';
@@ -13,7 +13,7 @@ import type { ScreenProps } from '../routes';
 export default function PlanForm({ navigation, route }: ScreenProps<'PlanForm'>): ReactElement {
   const { start } = route.params;
   const plan = 'id' in start ? start : null;
-  const { plans } = useLogbook().vault;
+  const { plans } = useServices().vault;
   const [id] = useState(() => plan?.id ?? newId());
   const { form, entry } = useEntryForm({
     // Midday keeps to its date if the zone changes while the form is open.
@@ -23,7 +23,7 @@ export default function PlanForm({ navigation, route }: ScreenProps<'PlanForm'>)
       spotId: plan?.spotId ?? '',
     },
     read: readPlan,
-    save: (fields) => plans.save({ ...fields, id }),
+    save: (fields) => plans.save({ ...fields, id, updatedAt: Date.now() }),
     leave: navigation.goBack,
   });
   const { control } = form;

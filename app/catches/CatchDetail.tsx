@@ -7,11 +7,12 @@ import { Fact } from '@/components/Fact';
 import { NotesCard } from '@/components/NotesCard';
 import { Screen } from '@/components/Screen';
 import { Title } from '@/components/Text';
-import { usePreferences } from '@/context/launcher';
-import { useCatches, useLogbook } from '@/context/logbook';
+import { useCatches } from '@/context/useCatches';
+import { useFormats } from '@/context/useFormats';
+import { useServices } from '@/context/useServices';
 import { useSpot } from '@/context/useSpot';
 import { removeCatch } from '@/services/catchLog';
-import { speciesById } from '@/utils/species';
+import { speciesById } from '@/utils/content/species';
 import { momentText } from '@/utils/time';
 import { measureText } from '@/utils/units';
 import type { ScreenProps } from '../routes';
@@ -20,8 +21,9 @@ export default function CatchDetail({
   navigation,
   route,
 }: ScreenProps<'CatchDetail'>): ReactElement | null {
-  const { vault } = useLogbook();
-  const { units } = usePreferences();
+  const formats = useFormats();
+  const { vault } = useServices();
+  const { units } = formats;
   const fish = useCatches().items.find(({ id }) => id === route.params.id);
   const spot = useSpot(fish?.spotId ?? null);
   if (!fish) return null;
@@ -43,7 +45,7 @@ export default function CatchDetail({
           label="Weight"
           value={fish.weightKg === null ? 'Not noted' : measureText(fish.weightKg, 'weight', units)}
         />
-        <Fact label="Caught" value={momentText(fish.caughtAt)} />
+        <Fact label="Caught" value={momentText(fish.caughtAt, formats)} />
         <Fact label="Spot" value={spot?.name ?? 'No spot'} />
         <Fact label="Bait" value={fish.bait ?? 'Not noted'} />
       </Card>

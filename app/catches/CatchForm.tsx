@@ -7,14 +7,14 @@ import { DateField, MeasureField, SelectField, TextField } from '@/components/fo
 import { FormScreen } from '@/components/form/FormScreen';
 import { SpotField } from '@/components/form/SpotField';
 import { useEntryForm } from '@/components/form/useEntryForm';
-import { usePreferences } from '@/context/launcher';
-import { useLogbook } from '@/context/logbook';
-import { useTarget } from '@/context/targetSpecies';
+import { usePreferences } from '@/context/usePreferences';
+import { useServices } from '@/context/useServices';
+import { useTarget } from '@/context/useTarget';
 import { saveCatch } from '@/services/catchLog';
 import { newId } from '@/services/storage/vault';
+import type { Catch } from '@/utils/catches/catch';
+import { SPECIES_CHOICES } from '@/utils/content/species';
 import { catchText, readCatch } from '@/utils/forms/catch';
-import type { Catch } from '@/utils/records';
-import { SPECIES_CHOICES } from '@/utils/species';
 import type { ScreenProps } from '../routes';
 
 const BLANK = {
@@ -28,12 +28,13 @@ const BLANK = {
 };
 
 export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'>): ReactElement {
-  const { vault } = useLogbook();
+  const { vault } = useServices();
   const { units } = usePreferences();
   const { species } = useTarget();
   const [start] = useState<Catch>(() => ({
     ...BLANK,
     id: newId(),
+    updatedAt: 0,
     species: species.id,
     caughtAt: Date.now(),
     ...route.params.start,
@@ -48,6 +49,7 @@ export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'
       saveCatch(vault, {
         ...fields,
         id: start.id,
+        updatedAt: Date.now(),
         measuredWithRuler: start.measuredWithRuler && fields.lengthCm === start.lengthCm,
       }),
     leave: () => (fromRuler ? navigation.popTo('Tabs', { screen: 'Stats' }) : navigation.goBack()),

@@ -9,12 +9,13 @@ import { LoadState } from '@/components/LoadState';
 import { Select } from '@/components/Select';
 import { SpotSelect } from '@/components/spots/SpotSelect';
 import { Heading } from '@/components/Text';
-import { useNow, useZoneKey } from '@/context/launcher';
-import { useCatches } from '@/context/logbook';
+import { useCatches } from '@/context/useCatches';
+import { useNow } from '@/context/useNow';
 import { useSpot } from '@/context/useSpot';
+import { useZoneKey } from '@/context/useZoneKey';
+import { filterCatches, PERIODS, type Period } from '@/utils/catches/statistics';
 import { orNone } from '@/utils/choices';
-import { SPECIES_CHOICES } from '@/utils/species';
-import { filterCatches, PERIODS, type Period } from '@/utils/statistics';
+import { SPECIES_CHOICES } from '@/utils/content/species';
 import { counted } from '@/utils/text';
 import type { TabProps } from '../routes';
 

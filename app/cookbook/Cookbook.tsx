@@ -5,10 +5,10 @@ import { SearchInput } from '@/components/Field';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Select } from '@/components/Select';
-import { useFavourites } from '@/context/logbook';
+import { useFavourites } from '@/context/useFavourites';
 import { choicesOf, orNone } from '@/utils/choices';
-import { findRecipes, RECIPES, SETTINGS, type Recipe } from '@/utils/recipes';
-import { SPECIES_CHOICES } from '@/utils/species';
+import { findRecipes, RECIPES, SETTINGS, type Recipe } from '@/utils/content/recipes';
+import { SPECIES_CHOICES } from '@/utils/content/species';
 import { capitalised } from '@/utils/text';
 import type { ScreenProps } from '../routes';
 
@@ -58,7 +58,7 @@ export default function Cookbook({ navigation }: ScreenProps<'Cookbook'>): React
           icon={isFavourite(recipe) ? 'heart' : undefined}
           title={recipe.title}
           detail={`${isFavourite(recipe) ? 'Favourite · ' : ''}${capitalised(recipe.setting)} · ${recipe.minutes} min`}
-          onPress={() => navigation.navigate('Recipe', { recipe })}
+          onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
         />
       )}
     />

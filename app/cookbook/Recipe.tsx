@@ -5,20 +5,25 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text, Title } from '@/components/Text';
-import { useFavourites, useLogbook } from '@/context/logbook';
+import { useFavourites } from '@/context/useFavourites';
+import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
-import { speciesById } from '@/utils/species';
+import { RECIPES } from '@/utils/content/recipes';
+import { speciesById } from '@/utils/content/species';
 import { capitalised } from '@/utils/text';
 import type { ScreenProps } from '../routes';
 
-export default function Recipe({ route }: ScreenProps<'Recipe'>): ReactElement {
-  const { id, title, setting, minutes, species, ingredients, steps } = route.params.recipe;
-  const { favourites } = useLogbook().vault;
+export default function Recipe({ route }: ScreenProps<'Recipe'>): ReactElement | null {
+  const { id } = route.params;
+  const recipe = RECIPES.find((item) => item.id === id);
+  const { favourites } = useServices().vault;
   const favourite = useFavourites().items.some((item) => item.id === id);
   const task = useTask();
   const toggle = (): void =>
     task.run(() => (favourite ? favourites.remove(id) : favourites.save({ id })));
+  if (!recipe) return null;
 
+  const { title, setting, minutes, species, ingredients, steps } = recipe;
   return (
     <Screen>
       <View className="flex-row gap-2">

@@ -2,16 +2,17 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { RefreshControl, View, type ScrollView } from 'react-native';
 import { DeviceNotices } from '@/components/dashboard/DeviceNotices';
+import { Outlook } from '@/components/dashboard/Outlook';
 import { Shortcut } from '@/components/dashboard/Shortcut';
 import { NoPlace } from '@/components/place/NoPlace';
 import { Screen } from '@/components/Screen';
-import { useForecast, useLogbook } from '@/context/logbook';
+import { useForecast } from '@/context/useForecast';
+import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import type { TabProps } from '../routes';
-import Outlook from './Outlook';
 
 export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactElement {
-  const { preload, refresh } = useLogbook();
+  const { preload, refresh } = useServices();
   const { place } = useForecast();
   const pull = useTask();
   const scroller = useRef<ScrollView>(null);
@@ -50,7 +51,11 @@ export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactE
     >
       <DeviceNotices />
       {place ? (
-        <Outlook place={place} navigation={navigation} shortcuts={shortcuts} />
+        <Outlook
+          place={place}
+          onOpen={(screen) => navigation.navigate(screen)}
+          shortcuts={shortcuts}
+        />
       ) : (
         <>
           <NoPlace testID="forecast-notice" />

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Text, Title } from '@/components/Text';
 import { FONTS, palette } from '@/components/theme';
+import { GUIDES } from '@/utils/content/guides';
 import type { ScreenProps } from '../routes';
 
 const STRONG = { fontFamily: FONTS.strong, fontWeight: 'normal' } as const;
@@ -14,8 +15,11 @@ const STYLE = {
 };
 
 /** The Markdown parser is old, and is given bundled text only. */
-export default function Guide({ route }: ScreenProps<'Guide'>): ReactElement {
-  const { title, body } = route.params.guide;
+export default function Guide({ route }: ScreenProps<'Guide'>): ReactElement | null {
+  const guide = GUIDES.find(({ id }) => id === route.params.id);
+  if (!guide) return null;
+
+  const { title, body } = guide;
   return (
     <Screen>
       <Card testID="guide-body">

@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Select } from '@/components/Select';
 import { Text } from '@/components/Text';
 import { choicesOf, orNone } from '@/utils/choices';
-import { GUIDES, SAYINGS, SEASONS, WATER_TYPES } from '@/utils/guides';
+import { GUIDES, SAYINGS, SEASONS, WATER_TYPES } from '@/utils/content/guides';
 import { capitalised } from '@/utils/text';
 import type { ScreenProps } from '../routes';
 
@@ -65,7 +65,7 @@ export default function Guides({ navigation }: ScreenProps<'Guides'>): ReactElem
             testID="guide-row"
             title={guide.title}
             detail={`${capitalised(guide.waterType)} · ${capitalised(guide.season)}`}
-            onPress={() => navigation.navigate('Guide', { guide })}
+            onPress={() => navigation.navigate('Guide', { id: guide.id })}
           />
         ))}
       </View>

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { Calibrator } from '@/components/ruler/Calibrator';
-import { useLauncher } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
 
 export default function FirstCalibration(): ReactElement {
-  const { preferences } = useLauncher();
+  const { preferences } = useCoreServices();
   return (
     <Calibrator
-      onSave={(pxPerMm) => preferences.change({ pxPerMm, onboarded: true })}
+      onSave={(pxPerMm) =>
+        preferences.change({ pxPerMm }).then(() => preferences.finishOnboarding())
+      }
       leave={{
         label: 'Skip',
         testID: 'onboarding-skip-ruler',
-        action: () => preferences.change({ onboarded: true }),
+        action: () => preferences.finishOnboarding(),
       }}
     />
   );

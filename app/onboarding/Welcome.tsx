@@ -9,14 +9,14 @@ import { PickPointButton } from '@/components/place/PickPointButton';
 import { UsePositionButton } from '@/components/place/UsePositionButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useLauncher } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
 import { useTask } from '@/context/useTask';
 import type { OnboardingRoutes } from '../routes';
 
 export default function Welcome({
   navigation,
 }: NativeStackScreenProps<OnboardingRoutes, 'Welcome'>): ReactElement {
-  const { preferences } = useLauncher();
+  const { preferences } = useCoreServices();
   const [refused, setRefused] = useState(false);
   const task = useTask();
   // A slow fix can arrive after the user has picked a point and moved on.
@@ -61,7 +61,7 @@ export default function Welcome({
         <Button
           testID="onboarding-skip-ruler"
           label="Skip for now"
-          onPress={() => task.run(() => preferences.change({ onboarded: true }))}
+          onPress={() => task.run(() => preferences.finishOnboarding())}
         />
       )}
       <Notice alarm text={task.problem} />

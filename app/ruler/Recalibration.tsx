@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Calibrator } from '@/components/ruler/Calibrator';
-import { useLauncher } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
 import type { ScreenProps } from '../routes';
 
 export default function Recalibration({ navigation }: ScreenProps<'Calibration'>): ReactElement {
-  const { preferences } = useLauncher();
+  const { preferences } = useCoreServices();
   const back = async (): Promise<void> => navigation.goBack();
   return (
     <Calibrator

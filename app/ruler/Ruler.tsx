@@ -5,10 +5,10 @@ import { Handle } from '@/components/ruler/Handle';
 import { RulerFrame } from '@/components/ruler/RulerFrame';
 import { Scale } from '@/components/ruler/Scale';
 import { Text } from '@/components/Text';
-import { usePreferences } from '@/context/launcher';
+import { usePreferences } from '@/context/usePreferences';
 import { UNCALIBRATED_PX_PER_MM } from '@/services/screen';
+import { lengthCm } from '@/utils/catches/ruler';
 import { roundTo } from '@/utils/numbers';
-import { lengthCm } from '@/utils/ruler';
 import { amountText, measureText } from '@/utils/units';
 import type { ScreenProps } from '../routes';
 

@@ -8,16 +8,17 @@ import { EraseButton } from '@/components/settings/EraseButton';
 import { Group, LinkRow } from '@/components/settings/Group';
 import { LockRow } from '@/components/settings/LockRow';
 import { Text } from '@/components/Text';
-import { useLauncher, usePreferences } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
+import { usePreferences } from '@/context/usePreferences';
 import { useTask } from '@/context/useTask';
-import type { Choices } from '@/services/preferences';
+import type { Settings as Choices } from '@/services/preferences';
 import { choicesOf } from '@/utils/choices';
-import { SPECIES_CHOICES } from '@/utils/species';
+import { SPECIES_CHOICES } from '@/utils/content/species';
 import { measureText } from '@/utils/units';
 import type { ScreenProps } from '../routes';
 
 export default function Settings({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const { preferences } = useLauncher();
+  const { preferences } = useCoreServices();
   const { units, pxPerMm, defaultSpeciesId, manualWaterTempC } = usePreferences();
   const task = useTask();
   const change = (choices: Partial<Choices>): void => task.run(() => preferences.change(choices));
@@ -47,7 +48,7 @@ export default function Settings({ navigation }: ScreenProps<'Settings'>): React
             label="Default species"
             choices={SPECIES_CHOICES}
             value={defaultSpeciesId}
-            onChange={(id) => change({ defaultSpeciesId: id })}
+            onChange={(id) => change({ defaultSpeciesId: id, targetSpeciesId: null })}
           />
         </Labelled>
         <LinkRow

@@ -3,19 +3,19 @@ import { BaitField } from '@/components/form/BaitField';
 import { MeasureField, SelectField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useEntryForm } from '@/components/form/useEntryForm';
-import { usePreferences } from '@/context/launcher';
-import { useLogbook } from '@/context/logbook';
+import { PositionFields } from '@/components/spots/PositionFields';
+import { usePreferences } from '@/context/usePreferences';
+import { useServices } from '@/context/useServices';
 import { newId } from '@/services/storage/vault';
 import { choicesOf } from '@/utils/choices';
 import { readSpot, spotText } from '@/utils/forms/spot';
 import type { Point } from '@/utils/geography';
-import { BOTTOM_TYPES } from '@/utils/records';
+import { BOTTOM_TYPES } from '@/utils/spots/spot';
 import type { ScreenProps } from '../routes';
-import PositionFields from './PositionFields';
 
 export default function SpotForm({ navigation, route }: ScreenProps<'SpotForm'>): ReactElement {
   const { start, accuracyM } = route.params;
-  const { vault } = useLogbook();
+  const { vault } = useServices();
   const { units } = usePreferences();
   const [id] = useState(() => start.id ?? newId());
   const [exact, setExact] = useState<Partial<Point>>({ lat: start.lat, lon: start.lon });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { useFormats } from '@/context/useFormats';
 import { useSpot } from '@/context/useSpot';
 import { zoneName } from '@/services/clock';
 import { bodiesUp, calendarDays, type SkyEvent } from '@/utils/astronomy';
 import { moonText } from '@/utils/bite/readings';
 import type { Point } from '@/utils/geography';
-import type { Plan } from '@/utils/records';
-import { clockText, dayText, spanText, type CalendarDate } from '@/utils/time';
+import type { Plan } from '@/utils/plans/plan';
+import { skyClockText, dayText, spanText, type CalendarDate } from '@/utils/time';
 import { Button } from '../Button';
 import { Fact } from '../Fact';
 import { Fishes } from '../Icon';
@@ -35,12 +36,13 @@ function PlanRow({ plan, onPress }: { plan: Plan; onPress: () => void }): ReactE
 }
 
 export function DaySheet({ place, date, plans, onPlan, onClose }: Props): ReactElement {
+  const formats = useFormats();
   const [day] = calendarDays(place, [date]);
   const up = bodiesUp(place.lat, place.lon, day.start);
   const times = (kind: SkyEvent['kind']): string =>
     day.events
       .filter((event) => event.kind === kind)
-      .map(({ time }) => clockText(time.getTime()))
+      .map(({ time }) => skyClockText(time.getTime(), formats))
       .join(' and ');
   const crossing = (body: 'sun' | 'moon', way: 'rise' | 'set'): string =>
     times(`${body}${way}`) ||
@@ -75,7 +77,7 @@ export function DaySheet({ place, date, plans, onPlan, onClose }: Props): ReactE
         label="Moon"
         value={
           day.syzygy
-            ? `${dayPhaseName(day)} at ${clockText(day.syzygy.time)}`
+            ? `${dayPhaseName(day)} at ${skyClockText(day.syzygy.time, formats)}`
             : moonText(day.moonPhase)
         }
         icon={<MoonIcon phase={day.moonPhase} lat={place.lat} />}
@@ -83,12 +85,12 @@ export function DaySheet({ place, date, plans, onPlan, onClose }: Props): ReactE
       <Fact
         testID="day-majors"
         label="Major periods"
-        value={day.majors.map(spanText).join('\n') || 'None this day'}
+        value={day.majors.map((period) => spanText(period, formats)).join('\n') || 'None this day'}
       />
       <Fact
         testID="day-minors"
         label="Minor periods"
-        value={day.minors.map(spanText).join('\n') || 'None this day'}
+        value={day.minors.map((period) => spanText(period, formats)).join('\n') || 'None this day'}
       />
       <Fact testID="day-sunrise" label="Sunrise" value={crossing('sun', 'rise')} />
       <Fact testID="day-sunset" label="Sunset" value={crossing('sun', 'set')} />

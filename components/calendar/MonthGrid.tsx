@@ -2,12 +2,13 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { calendarDays, phaseName, type CalendarDay } from '@/utils/astronomy';
 import type { Point } from '@/utils/geography';
 import { calendarDate, daySpan, dayText, type CalendarDate } from '@/utils/time';
 import { Fishes, Icon } from '../Icon';
 import { MoonIcon } from '../MoonIcon';
+import { Tappable } from '../Tappable';
 import { Text, Title } from '../Text';
 
 type Props = Point & {
@@ -50,7 +51,7 @@ export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): R
         ))}
         <View style={{ width: `${14.285 * blanks}%` }} />
         {days.map((day) => (
-          <Pressable
+          <Tappable
             key={day.date}
             testID={`day-${day.date}`}
             role="button"
@@ -72,7 +73,7 @@ export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): R
             </View>
             <MoonIcon phase={day.moonPhase} lat={lat} />
             <Fishes stacked count={day.rating} />
-          </Pressable>
+          </Tappable>
         ))}
       </View>
     </View>

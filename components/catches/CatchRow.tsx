@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { usePreferences } from '@/context/launcher';
+import { useFormats } from '@/context/useFormats';
 import { useSpot } from '@/context/useSpot';
-import type { Catch } from '@/utils/records';
-import { speciesById } from '@/utils/species';
-import { sizeText } from '@/utils/statistics';
+import type { Catch } from '@/utils/catches/catch';
+import { sizeText } from '@/utils/catches/statistics';
+import { speciesById } from '@/utils/content/species';
 import { momentText } from '@/utils/time';
 import { ListRow } from '../ListRow';
 
@@ -15,14 +15,15 @@ export function CatchRow({
   testID: string;
   onPress: () => void;
 }): ReactElement {
-  const { units } = usePreferences();
+  const formats = useFormats();
+  const { units } = formats;
   const spot = useSpot(fish.spotId);
   const where = fish.spotId === null ? 'No spot' : (spot?.name ?? '…');
   return (
     <ListRow
       {...row}
       title={`${speciesById(fish.species).name}, ${sizeText(fish, units)}`}
-      detail={`${momentText(fish.caughtAt)} · ${where}`}
+      detail={`${momentText(fish.caughtAt, formats)} · ${where}`}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePreferences } from '@/context/launcher';
-import { rankBaits } from '@/utils/baits';
-import type { Catch } from '@/utils/records';
-import { speciesById } from '@/utils/species';
-import { sizeText, tallyMonths, tallySpecies, type MonthTally } from '@/utils/statistics';
+import { usePreferences } from '@/context/usePreferences';
+import { rankBaits } from '@/utils/catches/baits';
+import type { Catch } from '@/utils/catches/catch';
+import { sizeText, tallyMonths, tallySpecies, type MonthTally } from '@/utils/catches/statistics';
+import { speciesById } from '@/utils/content/species';
 import { counted } from '@/utils/text';
 import { Card } from '../Card';
 import { Text } from '../Text';

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
 import type { FeedingPeriod } from '@/utils/astronomy';
 import type { Bite } from '@/utils/bite/forecast';
 import { moonText } from '@/utils/bite/readings';
+import type { Formats } from '@/utils/formats';
 import { capitalised } from '@/utils/text';
-import { clockText, relativeDayText, spanText } from '@/utils/time';
+import { skyClockText, relativeDayText, spanText } from '@/utils/time';
 import { trendOf } from '@/utils/weather/pressure';
 import { Card } from '../Card';
 import { Fact } from '../Fact';
@@ -25,12 +27,17 @@ type Props = {
 
 const ARROWS = { rising: -45, steady: 0, falling: 45 };
 
-function nextText(periods: FeedingPeriod[], kind: FeedingPeriod['kind'], now: number): string {
+function nextText(
+  periods: FeedingPeriod[],
+  kind: FeedingPeriod['kind'],
+  now: number,
+  formats: Formats,
+): string {
   const next = periods.find((period) => period.kind === kind);
   if (!next) return 'None within two days';
   return next.start <= now
-    ? `Now, until ${clockText(next.end)}`
-    : `${capitalised(relativeDayText(next.start, now))} ${spanText(next)}`;
+    ? `Now, until ${skyClockText(next.end, formats)}`
+    : `${capitalised(relativeDayText(next.start, now))} ${spanText(next, formats)}`;
 }
 
 export function BiteCard({
@@ -42,6 +49,7 @@ export function BiteCard({
   notice,
   children,
 }: Props): ReactElement {
+  const formats = useFormats();
   const tone = GRADE_TONES[bite.grade];
   const trend = bite.pressureChangeHpa === null ? null : trendOf(bite.pressureChangeHpa);
   return (
@@ -82,12 +90,12 @@ export function BiteCard({
         <Fact
           testID="next-major"
           label="Next major"
-          value={nextText(periods, 'major', bite.time)}
+          value={nextText(periods, 'major', bite.time, formats)}
         />
         <Fact
           testID="next-minor"
           label="Next minor"
-          value={nextText(periods, 'minor', bite.time)}
+          value={nextText(periods, 'minor', bite.time, formats)}
         />
       </View>
     </Card>

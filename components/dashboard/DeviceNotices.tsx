@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { useLauncher, useLockState, usePreferences } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
+import { useLockState } from '@/context/useLockState';
+import { usePreferences } from '@/context/usePreferences';
 import { useTask } from '@/context/useTask';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
 /** What went wrong on the device while the app was opening. */
 export function DeviceNotices(): ReactElement {
-  const { preferences, lock } = useLauncher();
+  const { preferences, lock } = useCoreServices();
   const { damaged } = usePreferences();
   const { deviceLockLost } = useLockState();
   const task = useTask();

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { usePreferences } from '@/context/launcher';
+import { View } from 'react-native';
+import { usePreferences } from '@/context/usePreferences';
 import type { Bite, FactorId } from '@/utils/bite/forecast';
 import { FACTOR_NAMES, factorReadings } from '@/utils/bite/readings';
-import type { Species } from '@/utils/species';
+import type { Species } from '@/utils/content/species';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 type Props = { bite: Bite; species: Species; onOpen: (factor: FactorId) => void };
@@ -17,7 +18,7 @@ export function FactorCard({ bite, species, onOpen }: Props): ReactElement {
     <Card title="What makes the index">
       <View>
         {factors.map(({ id, score, share }) => (
-          <Pressable
+          <Tappable
             key={id}
             testID={`factor-${id}`}
             role="button"
@@ -39,7 +40,7 @@ export function FactorCard({ bite, species, onOpen }: Props): ReactElement {
               </Text>
             </View>
             <Icon name="chevron-forward" size={16} />
-          </Pressable>
+          </Tappable>
         ))}
       </View>
       <Text size="tiny" tone="slate">

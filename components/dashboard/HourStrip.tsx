@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
 import { bestWindow, type OutlookHour } from '@/utils/bite/outlook';
 import { clockText } from '@/utils/time';
 import { Card } from '../Card';
@@ -18,10 +19,11 @@ function Hour({
   first: boolean;
   best: boolean;
 }): ReactElement {
+  const formats = useFormats();
   const { bite, feeding, start } = hour;
   const colour = palette[GRADE_TONES[bite.grade]];
   const spoken = [
-    `${clockText(start)}: ${bite.index}, ${bite.grade}`,
+    `${clockText(start, formats)}: ${bite.index}, ${bite.grade}`,
     feeding && `${feeding} period`,
     best && 'best window',
     !bite.hour && 'no weather',
@@ -48,7 +50,7 @@ function Hour({
         />
       </View>
       <Text size="tiny" strong={first}>
-        {first ? 'Now' : clockText(start)}
+        {first ? 'Now' : clockText(start, formats)}
       </Text>
       {feeding && <Fishes count={feeding === 'major' ? 2 : 1} />}
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 
 export function Shortcut({
@@ -13,7 +13,7 @@ export function Shortcut({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -23,6 +23,6 @@ export function Shortcut({
       <Text size="tiny" strong>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,8 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
-import { useCatches, useSpots } from '@/context/logbook';
-import { rankBaits, suggestBaits } from '@/utils/baits';
+import { View } from 'react-native';
+import { useCatches } from '@/context/useCatches';
+import { useSpots } from '@/context/useSpots';
+import { rankBaits, suggestBaits } from '@/utils/catches/baits';
+import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { TextField, type Bound } from './fields';
 
@@ -22,7 +24,7 @@ export function BaitField<Fields extends FieldValues>(bound: Bound<Fields>): Rea
       {suggestions.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">
           {suggestions.map((bait) => (
-            <Pressable
+            <Tappable
               key={bait}
               role="button"
               aria-label={`Use ${bait}`}
@@ -32,7 +34,7 @@ export function BaitField<Fields extends FieldValues>(bound: Bound<Fields>): Rea
               <Text size="small" numberOfLines={1}>
                 {bait}
               </Text>
-            </Pressable>
+            </Tappable>
           ))}
         </View>
       )}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { usePreferences } from '@/context/launcher';
-import { LIMITS } from '@/utils/forms/fields';
+import { usePreferences } from '@/context/usePreferences';
+import { LIMITS } from '@/utils/schema';
 import { unitSymbol, type Quantity } from '@/utils/units';
 import { DateInput } from '../DateInput';
 import { Input, Labelled, type InputProps } from '../Field';

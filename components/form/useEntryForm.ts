@@ -8,11 +8,11 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTask } from '@/context/useTask';
-import type { FormReading } from '@/utils/forms/fields';
+import type { FormResult } from '@/utils/forms/fields';
 
 type Options<Text, Value> = {
   text: Text;
-  read: (text: Text) => FormReading<Value>;
+  read: (text: Text) => FormResult<Value>;
   save: (value: Value) => Promise<unknown>;
   /** Leaves the screen. It runs once the guard against leaving is down. */
   leave: () => void;
@@ -41,7 +41,7 @@ export function useEntryForm<Text extends FieldValues, Value>({
     resolver: (values) => {
       const reading = read(values);
       if ('value' in reading) return { values, errors: {} };
-      const errors = Object.entries(reading.errors).map(([name, message]) => [
+      const errors = Object.entries(reading.error).map(([name, message]) => [
         name,
         { type: 'validate', message },
       ]);

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePreferences } from '@/context/launcher';
-import { useLogbook, useWhereabouts } from '@/context/logbook';
 import { useIsPresent } from '@/context/useIsPresent';
+import { usePosition } from '@/context/usePosition';
+import { usePreferences } from '@/context/usePreferences';
+import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import { hasMapProvider } from '@/services/mapProvider';
-
+import { UserError } from '@/utils/errors';
 import { MAX_ZOOM, MIN_ZOOM, SPOT_ZOOM } from '@/utils/map/viewport';
 import { clamp } from '@/utils/numbers';
 import { Button } from '../Button';
@@ -38,8 +39,8 @@ export function MapCanvas({
   ...handlers
 }: Props): ReactElement {
   const { view, goal, size, setSize, moveTo, onViewChange } = map;
-  const { locator } = useLogbook();
-  const { fix } = useWhereabouts();
+  const { locator } = useServices();
+  const { fix } = usePosition();
   const fixIsPresent = useIsPresent(fix);
   const { provider, fallback, onLoaded, retry } = useSurfaceChoice();
   const { mapStyle } = usePreferences();
@@ -60,7 +61,7 @@ export function MapCanvas({
   };
   async function goToPosition(): Promise<void> {
     const here = await locator.presentFix();
-    if ('error' in here) throw new Error(here.error);
+    if ('error' in here) throw new UserError(here.error);
     moveTo({
       lat: here.value.lat,
       lon: here.value.lon,
@@ -99,8 +100,8 @@ export function MapCanvas({
             )}
           </View>
           <View pointerEvents="box-none" className="w-24 flex-wrap-reverse content-start gap-1.5">
-            <Button iconOnly icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
-            <Button iconOnly icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
+            <Button iconOnly repeats icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
+            <Button iconOnly repeats icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
             <Button
               iconOnly
               icon="locate"

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useSpots } from '@/context/logbook';
+import { useSpots } from '@/context/useSpots';
 import { useTask } from '@/context/useTask';
 import { decimalText, parseCoordinates } from '@/utils/coordinates';
+import { UserError } from '@/utils/errors';
 import type { Point } from '@/utils/geography';
 import { pinsIn } from '@/utils/map/pins';
 import { SPOT_ZOOM, WHOLE_WORLD } from '@/utils/map/viewport';
@@ -42,7 +43,7 @@ export function PointPicker({ title, start, onPick, onClose }: Props): ReactElem
   function aim(): Point | null {
     if (typed.trim() === '') return view;
     const point = parseCoordinates(typed);
-    if ('error' in point) throw new Error(point.error);
+    if ('error' in point) throw new UserError(point.error);
     Keyboard.dismiss();
     setTyped('');
     map.moveTo({ ...point, zoom: Math.max(view?.zoom ?? 0, SPOT_ZOOM - 2) });

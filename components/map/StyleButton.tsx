@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useLauncher, usePreferences } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
+import { usePreferences } from '@/context/usePreferences';
 import { useTask } from '@/context/useTask';
 import { choicesOf } from '@/utils/choices';
 import { Button } from '../Button';
@@ -11,7 +12,7 @@ import { Text } from '../Text';
 const STYLES = choicesOf(['standard', 'satellite', 'grid'] as const);
 
 export function StyleButton({ onChosen }: { onChosen: () => void }): ReactElement {
-  const { preferences } = useLauncher();
+  const { preferences } = useCoreServices();
   const { mapStyle } = usePreferences();
   const [open, setOpen] = useState(false);
   const task = useTask();

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useNetworkState } from 'expo-network';
 import { useEffect, useState } from 'react';
-import { usePreferences } from '@/context/launcher';
+import { usePreferences } from '@/context/usePreferences';
 import { hasMapProvider } from '@/services/mapProvider';
 
 export type SurfaceChoice = {

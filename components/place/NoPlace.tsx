@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWhereabouts } from '@/context/logbook';
+import { usePosition } from '@/context/usePosition';
 import { Empty } from '../Empty';
 import { PickPointButton } from './PickPointButton';
 import { UsePositionButton } from './UsePositionButton';
 
 export function NoPlace({ testID }: { testID?: string }): ReactElement {
-  const { locating } = useWhereabouts();
+  const { locating } = usePosition();
   const text = locating
     ? 'Looking for your position. You can pick a point meanwhile.'
     : 'The weather, the sun and the moon depend on the place. Use your position, or pick a point.';

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useForecast, useLogbook } from '@/context/logbook';
+import { useForecast } from '@/context/useForecast';
+import { useServices } from '@/context/useServices';
 import { Button } from '../Button';
 import { PointPicker } from '../map/PointPicker';
 
 /** Sets the manual point that the forecast uses. */
 export function PickPointButton({ onPicked }: { onPicked?: () => void }): ReactElement {
-  const { places } = useLogbook();
+  const { places } = useServices();
   const { place } = useForecast();
   const [open, setOpen] = useState(false);
   return (

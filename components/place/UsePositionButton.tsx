@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useLogbook } from '@/context/logbook';
+import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
+import { UserError } from '@/utils/errors';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
@@ -18,7 +19,7 @@ export function UsePositionButton({
   onLocated,
   onFailed,
 }: Props): ReactElement {
-  const { locator, places } = useLogbook();
+  const { locator, places } = useServices();
   const task = useTask();
 
   async function locate(): Promise<void> {
@@ -26,7 +27,7 @@ export function UsePositionButton({
     const fix = await locator.locate({ ask: true });
     if ('value' in fix) return onLocated?.();
     onFailed?.();
-    throw new Error(`${fix.error} You can pick a point on the map instead.`);
+    throw new UserError(`${fix.error} You can pick a point on the map instead.`);
   }
   return (
     <>

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePreferences } from '@/context/launcher';
+import { usePreferences } from '@/context/usePreferences';
 import { useTask } from '@/context/useTask';
 import { UNCALIBRATED_PX_PER_MM } from '@/services/screen';
-import { CARD_MM } from '@/utils/ruler';
+import { CARD_MM } from '@/utils/catches/ruler';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Text, Title } from '../Text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
-import { rulerTicks } from '@/utils/ruler';
+import { rulerTicks } from '@/utils/catches/ruler';
 import type { Units } from '@/utils/units';
 import { FONTS, palette } from '../theme';
 

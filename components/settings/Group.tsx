@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Heading, Text } from '../Text';
 
 export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -22,7 +23,7 @@ export function LinkRow({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
@@ -34,6 +35,6 @@ export function LinkRow({
         {value}
       </Text>
       <Icon name="chevron-forward" size={18} />
-    </Pressable>
+    </Tappable>
   );
 }

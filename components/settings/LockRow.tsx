@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
-import { useLauncher, usePreferences } from '@/context/launcher';
+import { useCoreServices } from '@/context/useCoreServices';
 import { useLoaded } from '@/context/useLoaded';
+import { usePreferences } from '@/context/usePreferences';
 import { useTask } from '@/context/useTask';
 import { hasDeviceLock } from '@/services/lock/lock';
 import { Notice } from '../Notice';
@@ -9,7 +10,7 @@ import { Text } from '../Text';
 import { palette } from '../theme';
 
 export function LockRow(): ReactElement {
-  const { lock } = useLauncher();
+  const { lock } = useCoreServices();
   const { lockEnabled } = usePreferences();
 
   const unavailable = useLoaded(lock, hasDeviceLock) === false;

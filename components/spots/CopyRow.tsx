@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTask } from '@/context/useTask';
+import { UserError } from '@/utils/errors';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -17,7 +18,7 @@ export function CopyRow({ label, text }: { label: string; text: string }): React
 
   async function copy(): Promise<void> {
     if (!(await setStringAsync(text)))
-      throw new Error('It could not be copied. Select the text and copy it from there.');
+      throw new UserError('It could not be copied. Select the text and copy it from there.');
     setCopied(true);
   }
   return (

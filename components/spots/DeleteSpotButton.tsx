@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useLogbook } from '@/context/logbook';
 import { useLoaded } from '@/context/useLoaded';
+import { useServices } from '@/context/useServices';
 import { countLinks } from '@/services/storage/spotRemoval';
-import type { Spot } from '@/utils/records';
+import type { Spot } from '@/utils/spots/spot';
 import { counted } from '@/utils/text';
 import { Button } from '../Button';
 import { Confirm } from '../Confirm';
@@ -14,7 +14,7 @@ function Question({
   onDeleted,
   onNo,
 }: Pick<Props, 'spot' | 'onDeleted'> & { onNo: () => void }): ReactElement | null {
-  const { vault, undo } = useLogbook();
+  const { vault, undo } = useServices();
   const links = useLoaded(spot.id, () => countLinks(vault, spot.id));
   if (links === undefined) return null;
   const linked = links
@@ -40,7 +40,7 @@ export function DeleteSpotButton({ spot, onDeleted, ...button }: Props): ReactEl
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button {...button} kind="danger" label="Delete" onPress={() => setAsking(true)} />
+      <Button {...button} kind="remove" label="Delete" onPress={() => setAsking(true)} />
       {asking && <Question spot={spot} onDeleted={onDeleted} onNo={() => setAsking(false)} />}
     </>
   );

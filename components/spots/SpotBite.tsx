@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { useForecast, useLogbook } from '@/context/logbook';
-import { useBiteInput } from '@/context/targetSpecies';
+import { useBiteInput } from '@/context/useBiteInput';
+import { useForecast } from '@/context/useForecast';
 import { useLoaded } from '@/context/useLoaded';
+import { useServices } from '@/context/useServices';
 import { biteAt } from '@/utils/bite/forecast';
-import type { Spot } from '@/utils/records';
+import type { Spot } from '@/utils/spots/spot';
 import { isOlderThan, STALE_AFTER } from '@/utils/weather/snapshot';
 import { Text } from '../Text';
 import { GRADE_TONES } from '../theme';
 
 /** The index at a spot, if cached weather covers it. This never makes a request. */
 export function SpotBite({ spot }: { spot: Spot }): ReactElement | null {
-  const { forecaster } = useLogbook();
+  const { forecaster } = useServices();
   const newest = useForecast().snapshot?.fetchedAt;
   const snapshot =
     useLoaded([spot.lat, spot.lon, newest].join(), () => forecaster.cached(spot)) ?? null;

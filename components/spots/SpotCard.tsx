@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePreferences } from '@/context/launcher';
-import type { Spot } from '@/utils/records';
-import { spotSummary } from '@/utils/spotList';
+import { usePreferences } from '@/context/usePreferences';
+import { spotSummary } from '@/utils/spots/list';
+import type { Spot } from '@/utils/spots/spot';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text, Title } from '../Text';

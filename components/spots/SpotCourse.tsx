@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { usePreferences } from '@/context/launcher';
-import { useWhereabouts } from '@/context/logbook';
 import { useIsPresent } from '@/context/useIsPresent';
+import { usePosition } from '@/context/usePosition';
+import { usePreferences } from '@/context/usePreferences';
 import type { Point } from '@/utils/geography';
-import { courseText } from '@/utils/spotList';
+import { courseText } from '@/utils/spots/list';
 import { Text } from '../Text';
 
 export function SpotCourse({ to }: { to: Point }): ReactElement | null {
-  const { fix } = useWhereabouts();
+  const { fix } = usePosition();
   const { units } = usePreferences();
   const present = useIsPresent(fix);
   return (

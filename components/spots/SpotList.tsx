@@ -1,11 +1,12 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSpots, useWhereabouts } from '@/context/logbook';
+import { usePosition } from '@/context/usePosition';
 import { useSortedSpots } from '@/context/useSortedSpots';
+import { useSpots } from '@/context/useSpots';
 import { choicesOf, orNone } from '@/utils/choices';
 import { distanceM } from '@/utils/geography';
-import { BOTTOM_TYPES, type BottomType, type Spot } from '@/utils/records';
-import { filterSpots } from '@/utils/spotList';
+import { filterSpots } from '@/utils/spots/list';
+import { BOTTOM_TYPES, type BottomType, type Spot } from '@/utils/spots/spot';
 import { counted } from '@/utils/text';
 import { Empty } from '../Empty';
 import { SearchInput } from '../Field';
@@ -24,7 +25,7 @@ const RESORT_AFTER_M = 25;
 
 export function SpotList({ header, rowID, onPress }: Props): ReactElement {
   const spots = useSpots();
-  const { fix } = useWhereabouts();
+  const { fix } = usePosition();
   const [from, setFrom] = useState(fix);
   if (fix && from ? distanceM(fix, from) > RESORT_AFTER_M : fix !== from) setFrom(fix);
   const [query, setQuery] = useState('');

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { usePreferences } from '@/context/launcher';
+import { usePreferences } from '@/context/usePreferences';
 import { distanceM, type Point } from '@/utils/geography';
-import type { Spot } from '@/utils/records';
-import { spotSummary } from '@/utils/spotList';
+import { spotSummary } from '@/utils/spots/list';
+import type { Spot } from '@/utils/spots/spot';
 import { distanceText } from '@/utils/units';
 import { ListRow } from '../ListRow';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePreferences } from '@/context/launcher';
-import { useWhereabouts } from '@/context/logbook';
+import { usePosition } from '@/context/usePosition';
+import { usePreferences } from '@/context/usePreferences';
 import { useSortedSpots } from '@/context/useSortedSpots';
 import { orNone } from '@/utils/choices';
-import { spotChoices } from '@/utils/spotList';
+import { spotChoices } from '@/utils/spots/list';
 import { counted } from '@/utils/text';
 import { SearchInput } from '../Field';
 import { Select, type SelectProps } from '../Select';
@@ -17,7 +17,7 @@ const SEARCH_FROM = 12;
 /** Picks a spot, nearest first. With many spots, a search narrows the picker. */
 export function SpotSelect({ none, ...select }: Props): ReactElement {
   const { units } = usePreferences();
-  const { fix } = useWhereabouts();
+  const { fix } = usePosition();
   const spots = useSortedSpots(fix);
   const [query, setQuery] = useState('');
 

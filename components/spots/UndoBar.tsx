@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from '@/context/launcher';
-import { useLogbook } from '@/context/logbook';
+import { useServices } from '@/context/useServices';
+import { useStore } from '@/context/useStore';
 import { useTask } from '@/context/useTask';
 import { Button } from '../Button';
 import { Text } from '../Text';
 
 /** Offers to bring back the spot that was deleted last. */
 export function UndoBar(): ReactElement | null {
-  const { undo } = useLogbook();
+  const { undo } = useServices();
   const last = useStore(undo).removed.at(-1);
   const task = useTask();
   if (!last) return null;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
 import { windText } from '@/utils/bite/readings';
 import { roundTo } from '@/utils/numbers';
 import { clockText } from '@/utils/time';
@@ -51,6 +52,7 @@ export function HourRow({
   change: PressureChange | null;
   units: Units;
 }): ReactElement {
+  const formats = useFormats();
   const sharp = isSharp(change);
   const air = shown(hour.tempC, (celsius) =>
     String(roundTo(toShown(celsius, 'temperature', units), 0)),
@@ -59,7 +61,7 @@ export function HourRow({
   const trend = shown(change?.hpa, signedHpa);
   const humidity = shown(hour.humidity, (percent) => percent.toFixed(0));
   const wind = shown(hour.windMs, (speed) => windText(speed, hour.windDirDeg));
-  const spoken = `${clockText(hour.time)}: ${air}${unitSymbol('temperature', units)}, ${pressure} hPa, ${sharp ? 'sharp ' : ''}change ${trend}, wind ${wind}, humidity ${humidity}%`;
+  const spoken = `${clockText(hour.time, formats)}: ${air}${unitSymbol('temperature', units)}, ${pressure} hPa, ${sharp ? 'sharp ' : ''}change ${trend}, wind ${wind}, humidity ${humidity}%`;
   return (
     <View
       testID={sharp ? 'weather-row-sharp' : 'weather-row'}
@@ -69,7 +71,7 @@ export function HourRow({
       className={`flex-row items-center rounded-lg px-2 py-2 ${sharp ? 'bg-sand' : 'bg-white'}`}
     >
       <Text {...CELL} strong style={WIDTHS[0]}>
-        {clockText(hour.time)}
+        {clockText(hour.time, formats)}
       </Text>
       <Text {...CELL} style={WIDTHS[1]} className="text-right">
         {air}°

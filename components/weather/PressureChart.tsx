@@ -1,6 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
+import { useFormats } from '@/context/useFormats';
 import { clockText, HOUR } from '@/utils/time';
 import type { PressurePoint } from '@/utils/weather/pressure';
 import { FONTS, palette } from '../theme';
@@ -15,6 +16,7 @@ export function PressureChart({
   points: PressurePoint[];
   now: number;
 }): ReactElement {
+  const formats = useFormats();
   const [width, setWidth] = useState(0);
   const values = points.map(({ hpa }) => hpa);
   const [least, most] = [Math.min(...values), Math.max(...values)];
@@ -33,7 +35,7 @@ export function PressureChart({
         `${i > 0 && time - points[i - 1].time <= HOUR ? 'L' : 'M'}${x(time)} ${y(hpa)}h0`,
     )
     .join('');
-  const summary = `Pressure over 24 hours from ${clockText(start)}: lowest ${least.toFixed(1)}, highest ${most.toFixed(1)} hPa`;
+  const summary = `Pressure over 24 hours from ${clockText(start, formats)}: lowest ${least.toFixed(1)}, highest ${most.toFixed(1)} hPa`;
 
   return (
     <View
@@ -70,7 +72,7 @@ export function PressureChart({
             .map((hours) => start + hours * HOUR)
             .map((time) => (
               <SvgText key={time} {...LABEL} x={x(time)} y={HEIGHT - 20} textAnchor="middle">
-                {clockText(time)}
+                {clockText(time, formats)}
               </SvgText>
             ))}
           <SvgText {...LABEL} x={x(start + 12 * HOUR)} y={HEIGHT - 3} textAnchor="middle">

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useForecast, useLogbook } from '@/context/logbook';
+import { useForecast } from '@/context/useForecast';
+import { useServices } from '@/context/useServices';
 import { Button } from '../Button';
 
 export function RefreshButton({ testID }: { testID?: string }): ReactElement {
-  const { refresh } = useLogbook();
+  const { refresh } = useServices();
   const { refreshing } = useForecast();
   return (
     <Button

@@ -1,8 +1,8 @@
 import * as Location from 'expo-location';
 import { isPresent, type Fix } from '@/utils/geography';
-import type { Reading } from '@/utils/numbers';
+import type { Result } from '@/utils/result';
 import { weatherCell } from '@/utils/weather/snapshot';
-import type { Secrets } from '../storage/secrets';
+import type { PrivateValues } from '../storage/privateValues';
 import { Store } from '../store';
 import { withinTime } from '../timeLimit';
 import { takeFix, watchFixes } from './receiver';
@@ -13,7 +13,7 @@ const LOCATION_FAILURES = {
   slow: 'No position fix yet. Open sky helps.',
 };
 
-export type Whereabouts = {
+export type Position = {
   /** The latest fix, which may be from an earlier launch. */
   fix: Fix | null;
   locating: boolean;
@@ -28,17 +28,21 @@ export const isLocationAllowed = (): Promise<boolean> =>
     () => false,
   );
 
-export class Locator extends Store<Whereabouts> {
+export class Locator extends Store<Position> {
   /** Once permission is withdrawn, the fix from an earlier launch is not used either. */
   constructor(
-    private readonly secrets: Secrets,
+    private readonly privateValues: PrivateValues,
     allowed: boolean,
   ) {
-    super({ fix: (allowed && secrets.read('lastFix')) || null, locating: false, failure: null });
+    super({
+      fix: (allowed && privateValues.read('lastFix')) || null,
+      locating: false,
+      failure: null,
+    });
   }
 
   /** Takes one fix. With `ask`, the system may show its permission dialog. */
-  async locate({ ask }: { ask: boolean }): Promise<Reading<Fix>> {
+  async locate({ ask }: { ask: boolean }): Promise<Result<Fix>> {
     this.set({ locating: true });
     try {
       if (!(await Location.hasServicesEnabledAsync())) return this.fail('off');
@@ -54,7 +58,7 @@ export class Locator extends Store<Whereabouts> {
   }
 
   /** Where the user stands now, never a remembered position. */
-  async presentFix(): Promise<Reading<Fix>> {
+  async presentFix(): Promise<Result<Fix>> {
     const { fix: watched } = this.get();
     if (watched && Math.abs(Date.now() - watched.takenAt) < 3000) return { value: watched };
     const fix = await this.locate({ ask: true });
@@ -85,17 +89,18 @@ export class Locator extends Store<Whereabouts> {
   }
 
   private readonly accept = (fix: Fix): Fix => {
-    const stored = this.secrets.read('lastFix');
+    const stored = this.privateValues.read('lastFix');
     // A watch reports every few seconds, which is no reason to write to disk.
     const worthKeeping =
       !stored || weatherCell(stored).id !== weatherCell(fix).id || !isPresent(stored, fix.takenAt);
-    if (worthKeeping) this.secrets.note('lastFix', fix);
+    if (worthKeeping) this.privateValues.note('lastFix', fix);
     this.set({ fix, locating: false, failure: null });
     return fix;
   };
 
-  private fail(failure: keyof typeof LOCATION_FAILURES): Reading<Fix> {
-    if (failure === 'denied' && this.secrets.read('lastFix')) this.secrets.note('lastFix', null);
+  private fail(failure: keyof typeof LOCATION_FAILURES): Result<Fix> {
+    if (failure === 'denied' && this.privateValues.read('lastFix'))
+      this.privateValues.note('lastFix', null);
     this.set({ locating: false, failure, ...(failure === 'denied' && { fix: null }) });
     return { error: LOCATION_FAILURES[failure] };
   }

@@ -1,6 +1,6 @@
 import { isPresent, type Point } from '@/utils/geography';
 import { weatherCell } from '@/utils/weather/snapshot';
-import type { PlaceChoice } from '../storage/secrets';
+import type { PlaceChoice } from '../storage/privateValues';
 import type { Vault } from '../storage/vault';
 import { Store } from '../store';
 import type { Locator } from './locator';
@@ -18,7 +18,7 @@ export class Places extends Store<{ place: Place | null }> {
   }
 
   async restore(): Promise<void> {
-    const choice = this.vault.secrets.read('choice');
+    const choice = this.vault.privateValues.read('choice');
     if (choice?.kind === 'spot') await this.vault.spots.loadOne(choice.id);
     this.vault.spots.subscribe(this.update);
     this.locator.subscribe(this.update);
@@ -26,20 +26,20 @@ export class Places extends Store<{ place: Place | null }> {
   }
 
   async choose(choice: PlaceChoice): Promise<void> {
-    await this.vault.secrets.write('choice', choice);
+    await this.vault.privateValues.write('choice', choice);
     this.update();
   }
 
   /** A point picked for lack of a fix gives way to one. A point picked despite a fix stays. */
   async pick({ lat, lon }: Point): Promise<void> {
     const { fix, failure } = this.locator.get();
-    await this.vault.secrets.write('manualPoint', { lat, lon });
+    await this.vault.privateValues.write('manualPoint', { lat, lon });
     await this.choose({ kind: fix && !failure ? 'point' : 'position' });
   }
 
   private resolve(): Place | null {
-    const { secrets, spots } = this.vault;
-    const [choice, manual] = [secrets.read('choice'), secrets.read('manualPoint')];
+    const { privateValues, spots } = this.vault;
+    const [choice, manual] = [privateValues.read('choice'), privateValues.read('manualPoint')];
     const spot = choice?.kind === 'spot' && spots.peek(choice.id);
     if (spot) return { kind: 'spot', name: spot.name, lat: spot.lat, lon: spot.lon };
 

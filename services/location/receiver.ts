@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import type { Fix } from '@/utils/geography';
-import { toFix } from './reading';
+import { toFix } from './toFix';
 
 // On Android anything less than High leaves the GPS off, and there is no network on the water.
 const OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };

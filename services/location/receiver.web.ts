@@ -1,5 +1,5 @@
 import type { Fix } from '@/utils/geography';
-import { toFix } from './reading';
+import { toFix } from './toFix';
 
 // expo-location's web side accepts a cached position of any age, and mixes up its watch ids.
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 10_000 };

@@ -1,6 +1,6 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 import type { AppStateStatus } from 'react-native';
-import { causeOf } from '@/utils/text';
+import { errorText, UserError } from '@/utils/errors';
 import { MINUTE } from '@/utils/time';
 import type { Preferences } from '../preferences';
 import { Store } from '../store';
@@ -37,7 +37,7 @@ export class Lock extends Store<LockState> {
   }
 
   /** Resolves when the app may open: at once without the lock, else when it has passed. */
-  async admit(): Promise<void> {
+  async requireUnlock(): Promise<void> {
     const { lockEnabled } = this.preferences.get();
     this.set({ locked: lockEnabled, deviceLockLost: false });
     // The cover that the app draws itself stays, should the system refuse this.
@@ -63,14 +63,14 @@ export class Lock extends Store<LockState> {
       const deviceLockLost = !(await this.challenge('Unlock Fishing Assistant'));
       this.set({ locked: false, refusal: null, deviceLockLost });
     } catch (error) {
-      this.set({ refusal: causeOf(error) });
+      this.set({ refusal: errorText(error) });
     }
   }
 
   /** Rejects, changing nothing, unless the device's lock passes. */
   async turn(on: boolean): Promise<void> {
     const asked = await this.challenge(`Turn app lock ${on ? 'on' : 'off'}`);
-    if (on && !asked) throw new Error('This device has no screen lock to use.');
+    if (on && !asked) throw new UserError('This device has no screen lock to use.');
     await this.preferences.change({ lockEnabled: on });
     this.set({ deviceLockLost: false });
     await hideInSwitcher(on);
@@ -94,7 +94,7 @@ export class Lock extends Store<LockState> {
     try {
       if (!(await hasDeviceLock())) return false;
       const result = await LocalAuthentication.authenticateAsync({ promptMessage });
-      if (!result.success) throw new Error(refusalText(result.error));
+      if (!result.success) throw new UserError(refusalText(result.error));
       // Android's PIN screen is another activity, so answering it looked like leaving the app.
       this.leftAt = null;
       return true;

@@ -1,11 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { UserError } from '@/utils/errors';
 import { newId } from '../storage/vault';
 import { discardTemporary, movePhotoIn } from './folder';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-class AccessDenied extends Error {
+class AccessDenied extends UserError {
   constructor(source: PhotoSource) {
     super(
       `${source === 'camera' ? 'Camera' : 'Photo'} access is off. To turn it on, open your phone’s Settings, find Fishing Assistant and allow ${source === 'camera' ? 'Camera' : 'Photos'}. The catch saves without a photo too.`,

@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { errorText } from '@/utils/errors';
 import { clamp } from '@/utils/numbers';
-import { causeOf } from '@/utils/text';
 import { Store } from '../store';
 import { rowLabel, type Cipher } from './cipher';
 import type { Database } from './database';
@@ -45,7 +45,7 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
   readonly load = (): Promise<void> =>
     (this.loading ??= this.readPages().catch((error: unknown) => {
       this.loading = null;
-      this.set({ problem: causeOf(error) });
+      this.set({ problem: errorText(error) });
     }));
 
   private async readPages(): Promise<void> {

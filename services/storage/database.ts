@@ -1,5 +1,4 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { causeOf } from '@/utils/text';
 import { MIGRATIONS } from './migrations';
 
 export const DATABASE_NAME = 'fishing.db';
@@ -62,11 +61,7 @@ export class Database {
       } catch (error) {
         // After some failures, a full disk among them, SQLite has already rolled back.
         await sql.execAsync('ROLLBACK').catch(() => undefined);
-        throw /disk is full|quota/i.test(causeOf(error))
-          ? new Error('The device’s storage is full. Free some space and try again.', {
-              cause: error,
-            })
-          : error;
+        throw error;
       }
     });
   }

@@ -1,4 +1,4 @@
-import type { Spot } from '@/utils/records';
+import type { Spot } from '@/utils/spots/spot';
 import type { Collection, Stored } from './collection';
 import { LINKED_TABLES } from './migrations';
 import type { Vault } from './vault';

@@ -1,12 +1,14 @@
 import { getRandomBytesAsync } from 'expo-crypto';
-import type { Catch, Plan, Spot } from '@/utils/records';
+import type { Catch } from '@/utils/catches/catch';
+import type { Plan } from '@/utils/plans/plan';
+import type { Spot } from '@/utils/spots/spot';
 import { Cipher, rowLabel } from './cipher';
 import { Collection } from './collection';
 import { Database, DATABASE_NAME } from './database';
 import { removeDatabaseFiles } from './files';
 import { destroyKey, readKey, storeKey } from './keystore';
 import { TABLES } from './migrations';
-import { Secrets, type SecretRow } from './secrets';
+import { PrivateValues, type SecretRow } from './privateValues';
 
 export { randomUUID as newId } from 'expo-crypto';
 
@@ -22,7 +24,7 @@ export type Vault = {
   plans: Collection<Plan>;
   /** By recipe id. */
   favourites: Collection<{ id: string }>;
-  secrets: Secrets;
+  privateValues: PrivateValues;
   /** Closes the database, and drops the key and every record from memory. */
   close: () => Promise<void>;
 };
@@ -61,9 +63,9 @@ export async function openVault(): Promise<Vault> {
     await secretRows.load();
     const { problem } = secretRows.get();
     if (problem) throw new Error(problem);
-    const secrets = new Secrets(secretRows);
+    const privateValues = new PrivateValues(secretRows);
     if (secretRows.get().items.length + secretRows.get().damaged === 0)
-      await secrets.write('keyCheck', true);
+      await privateValues.write('keyCheck', true);
 
     const collections = {
       spots: new Collection<Spot>(database, cipher, 'spots'),
@@ -81,7 +83,7 @@ export async function openVault(): Promise<Vault> {
       cipher.forgetKey();
       [secretRows, ...Object.values(collections)].forEach((collection) => collection.forgetAll());
     };
-    return { database, cipher, secrets, ...collections, close };
+    return { database, cipher, privateValues, ...collections, close };
   } catch (error) {
     await database.close();
     throw error;

@@ -1,4 +1,5 @@
 import { fetch } from 'expo/fetch';
+import { UserError } from '@/utils/errors';
 import { readWeatherReply, refusalReason } from '@/utils/weather/reply';
 import { weatherCell } from '@/utils/weather/snapshot';
 import { TimedOut, withinTime } from '../timeLimit';
@@ -43,7 +44,7 @@ export function endpointSource(
   return {
     async fetch(lat, lon) {
       if (!template.includes('{lat}') || !template.includes('{lon}')) {
-        throw new Error('The weather endpoint’s address must contain {lat} and {lon}.');
+        throw new UserError('The weather endpoint’s address must contain {lat} and {lon}.');
       }
       const cell = weatherCell({ lat, lon });
       const url = template
@@ -52,14 +53,14 @@ export function endpointSource(
       const request = new AbortController();
       const { status, body } = await withinTime(timeLimitMs, download(url, request.signal))
         .catch((error: unknown) => {
-          throw new Error(error instanceof TimedOut ? TOO_SLOW : UNREACHABLE, { cause: error });
+          throw new UserError(error instanceof TimedOut ? TOO_SLOW : UNREACHABLE, { cause: error });
         })
         .finally(() => request.abort());
 
-      if (body === null) throw new Error('The weather reply is larger than 2 MB.');
-      if (status < 200 || status > 299) throw new Error(refusal(status, body));
+      if (body === null) throw new UserError('The weather reply is larger than 2 MB.');
+      if (status < 200 || status > 299) throw new UserError(refusal(status, body));
       const hours = readWeatherReply(body);
-      if ('error' in hours) throw new Error(hours.error);
+      if ('error' in hours) throw new UserError(hours.error);
       return { ...cell, fetchedAt: Date.now(), hours: hours.value };
     },
   };

@@ -1,4 +1,4 @@
-import { causeOf } from '@/utils/text';
+import { errorText } from '@/utils/errors';
 import {
   isOlderThan,
   isUsable,
@@ -77,14 +77,14 @@ export class Forecaster extends Store<Forecast> {
       }
       const problem = await this.cache.put(snapshot).then(
         () => null,
-        (error: unknown) => `This weather could not be kept for offline use. ${causeOf(error)}`,
+        (error: unknown) => `This weather could not be kept for offline use. ${errorText(error)}`,
       );
       return { snapshot, problem };
     } catch (error) {
       // What is on screen may have run out since, while a neighbour's snapshot has not.
       const { snapshot: shown } = this.get();
       const spare = shown && isUsable(shown, Date.now()) ? null : await this.cached(place);
-      return { problem: causeOf(error), ...(spare && { snapshot: spare }) };
+      return { problem: errorText(error), ...(spare && { snapshot: spare }) };
     }
   }
 

@@ -1,3 +1,4 @@
+import { UserError } from '@/utils/errors';
 import { roundTo } from '@/utils/numbers';
 import { HOUR } from '@/utils/time';
 import { weatherCell, type WeatherHour } from '@/utils/weather/snapshot';
@@ -17,6 +18,9 @@ function sampleHour(start: number, i: number): WeatherHour {
     windDirDeg: (200 + 3 * i) % 360,
     humidity: Math.round(68 - 10 * daily + 20 * front),
     waterTempC: null,
+    gustMs: null,
+    rainMm: null,
+    weatherCode: null,
   };
 }
 
@@ -24,10 +28,10 @@ function sampleHour(start: number, i: number): WeatherHour {
 export function sampleSource(mode: SampleMode = 'whole'): WeatherSource {
   return {
     async fetch(lat, lon) {
-      if (mode === 'error') throw new Error(UNREACHABLE);
+      if (mode === 'error') throw new UserError(UNREACHABLE);
       if (mode === 'timeout') {
         await new Promise((resolve) => setTimeout(resolve, TIME_LIMIT_MS));
-        throw new Error(TOO_SLOW);
+        throw new UserError(TOO_SLOW);
       }
       const fetchedAt = Date.now();
       const hours = Array.from({ length: 72 }, (_, i) =>

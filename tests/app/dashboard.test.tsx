@@ -102,7 +102,7 @@ test('a keystore that throws once offers Retry and Erase, and Retry opens the da
   await launch({
     prepare: async (vault) => {
       await vault.spots.save(aSpot());
-      await vault.secrets.write('choice', { kind: 'spot', id: 'spot' });
+      await vault.privateValues.write('choice', { kind: 'spot', id: 'spot' });
       device.keystore.failures = 1;
     },
   });

@@ -3,7 +3,7 @@ import { basename } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { Launcher } from '@/services/launcher';
+import { createCoreServices } from '@/services/core';
 import { TABLES } from '@/services/storage/migrations';
 import { databasePath, rawSql } from '../device/sqlite';
 import { bytesOnDevice, device, filesOnDevice, onDevice } from '../device/state';
@@ -73,13 +73,13 @@ test('erase leaves nothing on disk, and the app starts anew without a restart', 
 test('erase leaves nothing in memory', async () => {
   await launchFull();
   await quit();
-  const launcher = new Launcher();
-  await launcher.open();
-  const { vault, undo, preload, forecaster, locator, places } = launcher.get().logbook;
+  const { startup } = createCoreServices();
+  await startup.open();
+  const { vault, undo, preload, forecaster, locator, places } = startup.get().services;
   await preload();
   await vault.spots.save(aSpot({ id: 'other' }));
   await undo.remove(aSpot({ id: 'other' }));
-  await launcher.erase();
+  await startup.erase();
   expect([vault.spots.get().items, vault.catches.get().items, undo.get().removed]).toEqual([
     [],
     [],
@@ -89,7 +89,7 @@ test('erase leaves nothing in memory', async () => {
     forecaster.get().place,
     places.get().place,
     locator.get().fix,
-    vault.secrets.read('lastFix'),
+    vault.privateValues.read('lastFix'),
   ]).toEqual([null, null, null, undefined]);
   expect(vault.cipher.open('spots/spot', oldRow)).toBeUndefined();
 });

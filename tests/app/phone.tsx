@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import App from '@/app/App';
+import { DOUBLE_TAP_MS } from '@/components/TapShield';
 import { openVault } from '@/services/storage/vault';
 
 const listeners = new Set();
@@ -60,6 +61,7 @@ export async function start() {
 }
 
 export async function tap(target) {
+  if (target === 'confirm-yes') await pass(DOUBLE_TAP_MS);
   fireEvent.press(typeof target === 'string' ? screen.getByTestId(target) : target);
   await pass(50);
 }

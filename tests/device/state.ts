@@ -19,6 +19,7 @@ const fresh = () => ({
   lock: { level: 1, answer: { success: true }, prompts: 0 },
   camera: { granted: true, whileOpen: null, whileEncoding: null },
   network: { online: true, listeners: new Set() },
+  locale: { regionCode: 'GB', uses24hourClock: true, firstWeekday: 2 },
   hiddenInSwitcher: false,
   mapMoves: [],
 });

@@ -65,6 +65,9 @@ export class App {
     await this.back();
   }
 
+  /** Once the next tap would not count as the second half of a double tap. */
+  settled = () => expect(this.page.getByTestId('tap-shield')).toHaveCount(0);
+
   async middleOf(target: Locator) {
     await target.waitFor();
     const box = (await target.boundingBox())!;
@@ -72,6 +75,7 @@ export class App {
   }
 
   async drag(from: { x: number; y: number }, dx: number, dy: number) {
+    await this.settled();
     await this.page.mouse.move(from.x, from.y);
     await this.page.mouse.down();
     await this.page.mouse.move(from.x + dx, from.y + dy, { steps: 12 });
@@ -79,6 +83,7 @@ export class App {
   }
 
   async longPress({ x, y }: { x: number; y: number }) {
+    await this.settled();
     await this.page.mouse.move(x, y);
     await this.page.mouse.down();
     await expect(this.id('spot-name')).toBeVisible();

@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { PHONE, SMALL_PHONE } from '../support/browser';
 import { weatherReply } from '../support/replies';
 import { json, unreachable } from '../support/server';
-import { expect, test, type App } from './app';
+import { expect, test } from './app';
+import { look } from './look';
 
 const front = (hour) => ({
   pressure_msl: 1017 - 0.6 * Math.min(hour + 3, 12) + (hour > 20 ? 4 : 0),
@@ -10,40 +10,6 @@ const front = (hour) => ({
   wind_speed_10m: 5 + 2.5 * Math.cos(hour / 3),
   wind_direction_10m: (560 + 7 * hour) % 360,
 });
-
-/** Saves a picture under .build/screens, and checks access, width and target size. */
-async function look(app: App, name: string) {
-  const { page } = app;
-  await page.waitForTimeout(300);
-  await page.screenshot({ path: `.build/screens/${page.viewportSize()!.width}-${name}.png` });
-
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect
-    .soft(
-      serious.map(
-        ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 80)} ${nodes[0].failureSummary}`,
-      ),
-      name,
-    )
-    .toEqual([]);
-
-  const layout = await page.evaluate(() => ({
-    spill: document.documentElement.scrollWidth - innerWidth,
-    small: [
-      ...document.querySelectorAll(
-        'button, a, select, textarea, input:not([role=switch]), [role=radio], [role=slider]',
-      ),
-    ]
-      .filter((control) => {
-        const { width, height } = control.getBoundingClientRect();
-        return width > 0 && Math.min(width, height) < 43.5;
-      })
-      .map((control) => control.getAttribute('aria-label') ?? control.textContent),
-  }));
-  expect.soft(layout, name).toEqual({ spill: 0, small: [] });
-  await expect.soft(page.locator('body'), name).not.toContainText(/NaN|undefined|\bnull\b/);
-}
 
 for (const viewport of [PHONE, SMALL_PHONE]) {
   test.describe(`at ${viewport.width}×${viewport.height}`, () => {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { GUIDES, SAYINGS, SEASONS, WATER_TYPES } from '@/utils/guides';
-import { findRecipes, RECIPES, SETTINGS } from '@/utils/recipes';
-import { SPECIES } from '@/utils/species';
+import { GUIDES, SAYINGS, SEASONS, WATER_TYPES } from '@/utils/content/guides';
+import { findRecipes, RECIPES, SETTINGS } from '@/utils/content/recipes';
+import { SPECIES } from '@/utils/content/species';
 
 const text = v.pipe(v.string(), v.nonEmpty());
 const some = (item, least = 1) => v.pipe(v.array(item), v.minLength(least));

@@ -1,5 +1,5 @@
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
-import { openLogbook } from '@/services/logbook';
+import { openServices } from '@/services/services';
 import { rawSql } from '../device/sqlite';
 import { device, onDevice } from '../device/state';
 import { aCatch, aSpot } from '../support/records';
@@ -11,10 +11,10 @@ const place = () => book.places.get().place;
 const locate = () => book.locator.locate({ ask: false });
 async function restart() {
   await book.close();
-  book = await openLogbook();
+  book = await openServices();
 }
 
-beforeEach(async () => (book = await openLogbook()));
+beforeEach(async () => (book = await openServices()));
 afterEach(async () => {
   jest.useRealTimers();
   await book.close();

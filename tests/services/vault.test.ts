@@ -40,7 +40,7 @@ test('the files hold no name, note or coordinate, and equal records look differe
   const vault = await withSpots(aSpot({ notes: 'Hidden reef' }));
   await vault.catches.save(aCatch({ notes: 'Hidden reef' }));
   await vault.plans.save(aPlan());
-  await vault.secrets.write('mapView', { lat: 61.4827, lon: 25.7316, zoom: 9 });
+  await vault.privateValues.write('mapView', { lat: 61.4827, lon: 25.7316, zoom: 9 });
   await new SealedCache(vault).put(aSnapshot(Date.now()));
   expect(bytesOnDevice()).not.toMatch(
     /Reed bay|Hidden reef|61\.48|25\.73|Boat at|2027-03|"pike"|pressureHpa/,
@@ -155,7 +155,7 @@ test('a database of storage format 1 opens whole', async () => {
   const vault = await openVault();
   expect(await contents(vault)).toEqual(formatOne.records);
   for (const [name, value] of Object.entries(formatOne.secrets))
-    expect(vault.secrets.read(name)).toEqual(value);
+    expect(vault.privateValues.read(name)).toEqual(value);
   expect(
     await new SealedCache(vault).find(formatOne.snapshot, formatOne.snapshot.fetchedAt),
   ).toEqual(formatOne.snapshot);

@@ -26,6 +26,7 @@ export const aCatch = (fields = {}) => ({
   bait: null,
   notes: null,
   measuredWithRuler: false,
+  updatedAt: 1,
   ...fields,
 });
 
@@ -34,6 +35,7 @@ export const aPlan = (fields = {}) => ({
   date: '2027-03-14',
   spotId: null,
   note: 'Boat at six',
+  updatedAt: 1,
   ...fields,
 });
 
@@ -53,6 +55,9 @@ export const aSnapshot = (
     windDirDeg: 225,
     humidity: 70,
     waterTempC: null,
+    gustMs: null,
+    rainMm: null,
+    weatherCode: null,
     ...vary(i - 24),
   })),
 });

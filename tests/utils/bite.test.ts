@@ -3,8 +3,9 @@ import { biteAt, gradeOf } from '@/utils/bite/forecast';
 import { adviceText, bestWindow, comingHours } from '@/utils/bite/outlook';
 import { factorReadings } from '@/utils/bite/readings';
 import * as score from '@/utils/bite/scores';
-import { speciesById } from '@/utils/species';
+import { speciesById } from '@/utils/content/species';
 import { HOUR, MINUTE } from '@/utils/time';
+import { METRIC } from '../support/formats';
 import { aSnapshot } from '../support/records';
 
 // A full moon, in a month that scores 1 for pike.
@@ -218,7 +219,7 @@ test('the advice names the best hours and what holds the bite back', () => {
     [],
   );
   expect(hours).toHaveLength(24);
-  expect(adviceText(hours, NOW)).toMatch(
+  expect(adviceText(hours, NOW, METRIC)).toMatch(
     /^Best today 17:00–20:00, at about 99; right now the wind holds the bite back most/,
   );
 });

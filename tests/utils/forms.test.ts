@@ -48,7 +48,7 @@ test('10,000 random texts give a finite number or a message, and 1 MB is refused
   const huge = '9'.repeat(1_000_000);
   expect(
     Object.keys(
-      spot({ name: huge, lat: huge, lon: huge, depthM: huge, bait: huge, notes: huge }).errors,
+      spot({ name: huge, lat: huge, lon: huge, depthM: huge, bait: huge, notes: huge }).error,
     ),
   ).toHaveLength(6);
 });
@@ -64,12 +64,12 @@ test.each([
   ['lon', '180', '180.0001'],
 ])('a spot’s %s has a limit (%#)', (field, allowed, refused) => {
   expect(spot({ [field]: allowed })).toHaveProperty('value');
-  expect(Object.keys(spot({ [field]: refused }).errors)).toEqual([field]);
+  expect(Object.keys(spot({ [field]: refused }).error)).toEqual([field]);
 });
 
 test('a whole position in either field sets both, unless the two disagree', () => {
   expect(spot({ lat: '', lon: '-38.79, 175.9' }).value).toMatchObject({ lat: -38.79, lon: 175.9 });
-  expect(spot({ lat: '1.5, 2.5', lon: '3.5, 4.5' }).errors.lon).toMatch(/different positions/);
+  expect(spot({ lat: '1.5, 2.5', lon: '3.5, 4.5' }).error.lon).toMatch(/different positions/);
 });
 
 test('opening a record and saving it changes nothing, in either units', () => {
@@ -103,7 +103,7 @@ test('imperial input is stored as metric, and limits are named in its units', ()
     lengthCm: 25.4,
     weightKg: 0.45359237,
   });
-  expect(fish({ lengthCm: '119' }, 'imperial').errors.lengthCm).toBe(
+  expect(fish({ lengthCm: '119' }, 'imperial').error.lengthCm).toBe(
     'Length must be between 0.4 and 118.1 in.',
   );
   expect(readWater('50', null, 'imperial').value).toEqual({ manualWaterTempC: 10 });
@@ -127,8 +127,8 @@ test('a catch may be unmeasured, but not weightless, 301 cm long or in the futur
     false,
   ]);
   for (const units of ['metric', 'imperial'])
-    expect(fish({ weightKg: '0' }, units)).toHaveProperty('errors.weightKg');
-  expect(fish({ caughtAt: NOW + DAY }).errors.caughtAt).toMatch(/future/);
+    expect(fish({ weightKg: '0' }, units)).toHaveProperty('error.weightKg');
+  expect(fish({ caughtAt: NOW + DAY }).error.caughtAt).toMatch(/future/);
 });
 
 test('a plan needs a date and a note', () => {
@@ -137,7 +137,7 @@ test('a plan needs a date and a note', () => {
     note: 'Go',
     spotId: null,
   });
-  expect(Object.keys(readPlan({ date: NaN, note: ' ', spotId: '' }).errors)).toEqual([
+  expect(Object.keys(readPlan({ date: NaN, note: ' ', spotId: '' }).error)).toEqual([
     'date',
     'note',
   ]);

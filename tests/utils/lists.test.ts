@@ -1,8 +1,9 @@
-import { rankBaits, suggestBaits } from '@/utils/baits';
-import { rulerTicks } from '@/utils/ruler';
-import { filterSpots, sortSpots, spotChoices } from '@/utils/spotList';
-import { filterCatches, tallyMonths, tallySpecies } from '@/utils/statistics';
-import { clockText } from '@/utils/time';
+import { rankBaits, suggestBaits } from '@/utils/catches/baits';
+import { rulerTicks } from '@/utils/catches/ruler';
+import { filterCatches, tallyMonths, tallySpecies } from '@/utils/catches/statistics';
+import { filterSpots, sortSpots, spotChoices } from '@/utils/spots/list';
+import { skyClockText } from '@/utils/time';
+import { METRIC } from '../support/formats';
 import { aCatch, aSpot } from '../support/records';
 
 const names = (spots) => spots.map(({ name }) => name);
@@ -101,7 +102,7 @@ test('the ruler marks centimetres or inches', () => {
 test('times round to the minute, but stay in their day', () => {
   expect(
     ['10:15:29', '10:15:31', '23:59:50', '00:00:10'].map((time) =>
-      clockText(Date.parse(`2027-01-06T${time}Z`)),
+      skyClockText(Date.parse(`2027-01-06T${time}Z`), METRIC),
     ),
   ).toEqual(['10:15', '10:16', '23:59', '00:00']);
 });

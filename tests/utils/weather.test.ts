@@ -4,6 +4,7 @@ import { pressureDay, sharpChangeWarning } from '@/utils/weather/pressure';
 import { readWeatherReply } from '@/utils/weather/reply';
 import { listedHours, weatherCell } from '@/utils/weather/snapshot';
 import { dataAgeText, weatherNotice } from '@/utils/weather/status';
+import { METRIC } from '../support/formats';
 import { aSnapshot } from '../support/records';
 
 const NOW = Date.parse('2026-06-10T12:20Z');
@@ -100,6 +101,7 @@ test('the banner needs 3.0 hPa in the listed hours, and says which way and when'
     sharpChangeWarning(
       aSnapshot(NOW, (hour) => ({ pressureHpa: 1010.3 + (hour >= at ? by : 0) })),
       NOW,
+      METRIC,
     );
   expect(step(20, 2.9)).toBeNull();
   expect(step(20, 3)).toMatch(/rise: 3.0 hPa in 3 h, from 05:00 tomorrow to 08:00/);
@@ -129,9 +131,11 @@ test('each state of the weather is put into words', () => {
   });
   const notice = (more) => weatherNotice(status(more), 'metric');
   expect(notice({})).toBeNull();
-  expect(dataAgeText(status({ now: NOW + 6 * HOUR }))).not.toMatch(/stale/);
-  expect(dataAgeText(status({ now: NOW + 6 * HOUR + 1 }))).toMatch(/12:20 today · 6 h ago · stale/);
-  expect(dataAgeText(status({ now: NOW - HOUR }))).toMatch(/ahead of this clock · stale/);
+  expect(dataAgeText(status({ now: NOW + 6 * HOUR }), METRIC)).not.toMatch(/stale/);
+  expect(dataAgeText(status({ now: NOW + 6 * HOUR + 1 }), METRIC)).toMatch(
+    /12:20 today · 6 h ago · stale/,
+  );
+  expect(dataAgeText(status({ now: NOW - HOUR }), METRIC)).toMatch(/ahead of this clock · stale/);
   expect(notice({ now: NOW + 73 * HOUR })).toMatch(/over 72 hours old.*moon and season only/);
   expect(notice({ place: { lat: 61.58, lon: 25.73 } })).toMatch(/11.1 km away/);
   expect(notice({ snapshot: null, configured: false })).toMatch(/No weather endpoint/);

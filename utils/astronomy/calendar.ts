@@ -2,8 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Point } from '../geography';
 import { DAY, daySpan, HOUR, type CalendarDate, type Span } from '../time';
 import { skyEvents, type SkyEvent } from './events';
-import { dailyPhases, syzygies, type Syzygy } from './phase';
 import { around, feedingPeriods, overlaps, type FeedingPeriod } from './periods';
+import { dailyPhases, syzygies, type Syzygy } from './phase';
 
 export type CalendarDay = Span & {
   date: CalendarDate;

@@ -1,6 +1,6 @@
 import { moonPhase } from '../astronomy';
+import type { Species } from '../content/species';
 import { roundTo } from '../numbers';
-import type { Species } from '../species';
 import { pressureChange } from '../weather/pressure';
 import { hourAt, isUsable, type WeatherHour, type WeatherSnapshot } from '../weather/snapshot';
 import * as score from './scores';

@@ -1,4 +1,5 @@
 import { overlaps, type FeedingPeriod } from '../astronomy';
+import type { Formats } from '../formats';
 import { clockText, HOUR, MINUTE, relativeDayText, type Span } from '../time';
 import { biteAt, type Bite, type BiteInput, type Factor } from './forecast';
 import { FACTOR_NAMES } from './readings';
@@ -44,13 +45,13 @@ const meanIndex = (run: OutlookHour[]): number =>
 const pointsLost = ({ score, share }: Factor): number => 100 * share * (1 - (score ?? 1));
 
 /** One sentence: when to go, and what costs the index most now. */
-export function adviceText(hours: OutlookHour[], now: number): string {
+export function adviceText(hours: OutlookHour[], now: number, formats: Formats): string {
   const run = bestWindow(hours);
-  const until = clockText(run[run.length - 1].end);
+  const until = clockText(run[run.length - 1].end, formats);
   const when =
     run[0] === hours[0]
       ? `from now until ${until}`
-      : `${relativeDayText(run[0].start, now)} ${clockText(run[0].start)}–${until}`;
+      : `${relativeDayText(run[0].start, now)} ${clockText(run[0].start, formats)}–${until}`;
   const worst = hours[0].bite.factors.reduce((a, b) => (pointsLost(b) > pointsLost(a) ? b : a));
   const drag =
     pointsLost(worst) < 2

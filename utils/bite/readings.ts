@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { illumination, phaseName } from '../astronomy';
+import type { Species } from '../content/species';
 import { compassPoint } from '../geography';
 import { roundTo } from '../numbers';
-import type { Species } from '../species';
 import { amountText, measureText, type Units } from '../units';
 import { signedHpa, trendOf } from '../weather/pressure';
 import type { Bite, FactorId } from './forecast';

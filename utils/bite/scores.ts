@@ -1,5 +1,5 @@
+import type { Species } from '../content/species';
 import { clamp, roundTo } from '../numbers';
-import type { Species } from '../species';
 
 // Each factor's score, from 0 to 1. docs/forecast.md gives the rules in words.
 

@@ -1,5 +1,5 @@
 import type { Point } from '../geography';
-import type { Reading } from '../numbers';
+import type { Result } from '../result';
 import { angleFault, AXIS_NAMES, matchAngle, tidy, type Axis } from './angle';
 import { parseLink } from './links';
 import { LONGEST_PLAIN, parsePair, type Parsed } from './pair';
@@ -15,7 +15,7 @@ export function parseCoordinates(text: string): Parsed {
 }
 
 /** Reads a latitude or longitude field, which takes its own angle or a whole position. */
-export function readCoordinateField(text: string, axis: Axis): Reading<number | Point> {
+export function readCoordinateField(text: string, axis: Axis): Result<number | Point> {
   if (text.trim() === '') return { error: `Enter the ${AXIS_NAMES[axis].toLowerCase()}.` };
   if (/^\s*-?\d{1,3}(,\s+|\s+,\s*)\d+\s*$/.test(text)) {
     return {

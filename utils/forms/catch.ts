@@ -1,16 +1,17 @@
-import type { Catch } from '../records';
+import { type Catch, LENGTH_CM, WEIGHT_KG } from '../catches/catch';
+import { LIMITS } from '../schema';
 import { MINUTE } from '../time';
 import { amountText, type Units } from '../units';
-import { gather, LIMITS, readMeasure, readText, type FormReading, type Range } from './fields';
+import { gather, readMeasure, readText, type FormResult, type Range } from './fields';
 
-export type CatchFields = Omit<Catch, 'id' | 'measuredWithRuler'>;
+export type CatchFields = Omit<Catch, 'id' | 'measuredWithRuler' | 'updatedAt'>;
 /** `caughtAt` is NaN while the browser's date field is only partly filled in. */
 export type CatchText = Record<Exclude<keyof CatchFields, 'caughtAt'>, string> & {
   caughtAt: number;
 };
 
-const LENGTH: Range = { label: 'Length', quantity: 'length', min: 1, max: 300 };
-const WEIGHT: Range = { label: 'Weight', quantity: 'weight', min: 0.001, max: 1000 };
+const LENGTH: Range = { label: 'Length', quantity: 'length', ...LENGTH_CM };
+const WEIGHT: Range = { label: 'Weight', quantity: 'weight', ...WEIGHT_KG };
 
 export const catchText = (start: CatchFields, units: Units): CatchText => ({
   species: start.species,
@@ -35,7 +36,7 @@ export function readCatch(
   start: CatchFields,
   units: Units,
   now: number,
-): FormReading<CatchFields> {
+): FormResult<CatchFields> {
   const error = timeFault(text.caughtAt, start.caughtAt, now);
   return gather<CatchFields>({
     species: { value: text.species },

@@ -1,20 +1,20 @@
-import { readNumber, roundTo, type Reading } from '../numbers';
+import { readNumber, roundTo } from '../numbers';
+import type { Result } from '../result';
+import { isBlank } from '../text';
 import { amountText, measureText, toStored, type Quantity, type Units } from '../units';
 
 /** What came of a whole form: its values, or a message for each field that was refused. */
-export type FormReading<T> = { value: T } | { errors: Record<string, string> };
-
-export const LIMITS = { name: 60, bait: 200, notes: 10_000 };
+export type FormResult<T> = Result<T, Record<string, string>>;
 
 /** The allowed range, in stored units. */
 export type Range = { label: string; quantity: Quantity; min: number; max: number };
 
-export function gather<T>(readings: { [K in keyof T]: Reading<T[K]> }): FormReading<T> {
-  const entries = Object.entries<Reading<unknown>>(readings);
+export function gather<T>(readings: { [K in keyof T]: Result<T[K]> }): FormResult<T> {
+  const entries = Object.entries<Result<unknown>>(readings);
   const errors = entries.flatMap(([name, reading]) =>
     'error' in reading ? [[name, reading.error]] : [],
   );
-  if (errors.length > 0) return { errors: Object.fromEntries(errors) };
+  if (errors.length > 0) return { error: Object.fromEntries(errors) };
   return {
     value: Object.fromEntries(
       entries.map(([name, reading]) => [name, 'value' in reading && reading.value]),
@@ -23,14 +23,14 @@ export function gather<T>(readings: { [K in keyof T]: Reading<T[K]> }): FormRead
 }
 
 /** Text exactly as given, or null if blank. An emoji counts as one character, not two. */
-export function readText(text: string, label: string, limit: number): Reading<string | null> {
+export function readText(text: string, label: string, limit: number): Result<string | null> {
   if (text.length > limit && (text.length > 2 * limit || [...text].length > limit)) {
     return { error: `${label} can have at most ${limit.toLocaleString('en')} characters.` };
   }
-  return { value: text.trim() === '' ? null : text };
+  return { value: isBlank(text) ? null : text };
 }
 
-export const required = <T>(reading: Reading<T | null>, message: string): Reading<T> =>
+export const required = <T>(reading: Result<T | null>, message: string): Result<T> =>
   'error' in reading
     ? reading
     : reading.value === null
@@ -43,7 +43,7 @@ export function readMeasure(
   { label, quantity, min, max }: Range,
   units: Units,
   stored: number | null,
-): Reading<number | null> {
+): Result<number | null> {
   if (
     stored !== null &&
     stored >= min &&

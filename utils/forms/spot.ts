@@ -1,24 +1,17 @@
 import { degreesText, readCoordinateField, type Axis } from '../coordinates';
 import type { Point } from '../geography';
-import type { Reading } from '../numbers';
-import type { BottomType, Spot } from '../records';
+import type { Result } from '../result';
+import { LIMITS } from '../schema';
+import { type BottomType, type Spot, DEPTH_M } from '../spots/spot';
 import { amountText, type Units } from '../units';
-import {
-  gather,
-  LIMITS,
-  readMeasure,
-  readText,
-  required,
-  type FormReading,
-  type Range,
-} from './fields';
+import { gather, readMeasure, readText, required, type FormResult, type Range } from './fields';
 
 export type SpotFields = Omit<Spot, 'id' | 'createdAt' | 'updatedAt'>;
 export type SpotText = Record<Exclude<keyof SpotFields, 'bottomType'>, string> & {
   bottomType: BottomType;
 };
 
-const DEPTH: Range = { label: 'Depth', quantity: 'depth', min: 0, max: 500 };
+const DEPTH: Range = { label: 'Depth', quantity: 'depth', ...DEPTH_M };
 
 export const spotText = (start: Partial<SpotFields>, units: Units): SpotText => ({
   name: start.name ?? '',
@@ -37,8 +30,8 @@ export const spotText = (start: Partial<SpotFields>, units: Units): SpotText => 
 export function readPosition(
   text: Record<Axis, string>,
   exact: Partial<Point>,
-): Record<Axis, Reading<number>> {
-  const read = (axis: Axis): Reading<number | Point> => {
+): Record<Axis, Result<number>> {
+  const read = (axis: Axis): Result<number | Point> => {
     const known = exact[axis];
     return known !== undefined && text[axis] === degreesText(known)
       ? { value: known }
@@ -48,7 +41,7 @@ export function readPosition(
   const [whole, other] = Object.values(fields).flatMap((field) =>
     'value' in field && typeof field.value === 'object' ? [field.value] : [],
   );
-  if (!whole) return fields as Record<Axis, Reading<number>>;
+  if (!whole) return fields as Record<Axis, Result<number>>;
   if (other && (other.lat !== whole.lat || other.lon !== whole.lon)) {
     return {
       lat: { value: whole.lat },
@@ -62,7 +55,7 @@ export const readSpot = (
   text: SpotText,
   start: Partial<SpotFields>,
   units: Units,
-): FormReading<SpotFields> =>
+): FormResult<SpotFields> =>
   gather<SpotFields>({
     name: required(readText(text.name.trim(), 'The name', LIMITS.name), 'Give the spot a name.'),
     ...readPosition(text, start),

@@ -1,5 +1,5 @@
 import type { Units } from '../units';
-import { gather, readMeasure, type FormReading, type Range } from './fields';
+import { gather, readMeasure, type FormResult, type Range } from './fields';
 
 export type WaterFields = { manualWaterTempC: number | null };
 
@@ -9,5 +9,5 @@ export const readWater = (
   text: string,
   stored: number | null,
   units: Units,
-): FormReading<WaterFields> =>
+): FormResult<WaterFields> =>
   gather<WaterFields>({ manualWaterTempC: readMeasure(text, WATER, units, stored) });

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import { distanceM, type Point } from '../geography';
-import type { Spot } from '../records';
+import type { Spot } from '../spots/spot';
 import {
   boundsOf,
   MAX_ZOOM,

@@ -1,3 +1,4 @@
+import type { Formats } from '../formats';
 import { clamp, roundTo } from '../numbers';
 import { clockText, HOUR, relativeDayText, type Span } from '../time';
 import { listedHours, type WeatherHour, type WeatherSnapshot } from './snapshot';
@@ -36,13 +37,17 @@ export const signedHpa = (hpa: number): string =>
   `${hpa > 0 ? '+' : hpa < 0 ? '−' : ''}${Math.abs(hpa).toFixed(1)}`;
 
 /** Words for the first sharp change among the listed hours, or null when there is none. */
-export function sharpChangeWarning(snapshot: WeatherSnapshot, now: number): string | null {
+export function sharpChangeWarning(
+  snapshot: WeatherSnapshot,
+  now: number,
+  formats: Formats,
+): string | null {
   const change = listedHours(snapshot, now)
     .map((hour) => pressureChange(snapshot, hour))
     .find(isSharp);
   if (!change) return null;
   const { hpa, start, end } = change;
-  return `Sharp pressure ${hpa > 0 ? 'rise' : 'fall'}: ${Math.abs(hpa).toFixed(1)} hPa in 3 h, from ${clockText(start)} ${relativeDayText(start, now)} to ${clockText(end)}. Expect a weaker bite.`;
+  return `Sharp pressure ${hpa > 0 ? 'rise' : 'fall'}: ${Math.abs(hpa).toFixed(1)} hPa in 3 h, from ${clockText(start, formats)} ${relativeDayText(start, now)} to ${clockText(end, formats)}. Expect a weaker bite.`;
 }
 
 /** 24 hours of pressure centred on now, shifted where the data ends sooner on one side. */

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Reading } from '../numbers';
+import type { Result } from '../result';
 import { toStored } from '../units';
 import type { WeatherHour } from './snapshot';
 
@@ -37,6 +37,20 @@ const VARIABLES: Record<Field, Variable> = {
     possible: [0, 105],
   },
   waterTempC: { names: ['sea_surface_temperature'], units: TEMPERATURE, possible: [-5, 45] },
+  gustMs: { names: ['wind_gusts_10m', 'windgusts_10m'], units: SPEED, possible: [0, 150] },
+  rainMm: {
+    names: ['precipitation'],
+    units: new Map([
+      ['mm', same],
+      ['inch', (inches) => inches * 25.4],
+    ]),
+    possible: [0, 500],
+  },
+  weatherCode: {
+    names: ['weather_code', 'weathercode'],
+    units: new Map([['wmo code', same]]),
+    possible: [0, 99],
+  },
 };
 
 const MOST_HOURS = 5000;
@@ -65,7 +79,7 @@ export function refusalReason(body: string): string | null {
 function readColumn(
   reply: Parsed,
   { names, units, possible }: Variable,
-): Reading<(number | null)[]> {
+): Result<(number | null)[]> {
   const name = names.find((candidate) => candidate in reply.hourly);
   if (!name) return { value: [] };
   const column = v.safeParse(Column, reply.hourly[name], { abortEarly: true });
@@ -87,7 +101,7 @@ function readColumn(
 }
 
 /** The hours of a reply that say anything, in metric units and time order. */
-export function readWeatherReply(body: string): Reading<WeatherHour[]> {
+export function readWeatherReply(body: string): Result<WeatherHour[]> {
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), Reply), body, { abortEarly: true });
   if (!result.success) {
     const [issue] = result.issues;
@@ -122,7 +136,7 @@ export function readWeatherReply(body: string): Reading<WeatherHour[]> {
   });
   if (hours.size > 0) return { value: [...hours.values()].sort((a, b) => a.time - b.time) };
 
-  const wanted = Object.values(VARIABLES).filter((variable) => variable !== VARIABLES.waterTempC);
+  const wanted = Object.values(VARIABLES).slice(0, 5);
   return {
     error: `The weather reply has no values for ${wanted.map(({ names }) => names[0]).join(', ')}.`,
   };

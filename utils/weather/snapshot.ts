@@ -11,6 +11,10 @@ export type WeatherHour = {
   windDirDeg: number | null;
   humidity: number | null;
   waterTempC: number | null;
+  gustMs: number | null;
+  rainMm: number | null;
+  /** The WMO's code for the sky. */
+  weatherCode: number | null;
 };
 
 /** The hours are in time order and may have gaps. */

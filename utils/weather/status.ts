@@ -1,3 +1,4 @@
+import type { Formats } from '../formats';
 import { distanceM, type Point } from '../geography';
 import { ageText, clockText, relativeDayText } from '../time';
 import { distanceText, type Units } from '../units';
@@ -22,11 +23,11 @@ export type WeatherStatus = {
 };
 
 /** "Data as of 06:10 today · 8 h ago · stale" */
-export function dataAgeText({ snapshot, sample, now }: WeatherStatus): string {
+export function dataAgeText({ snapshot, sample, now }: WeatherStatus, formats: Formats): string {
   if (!snapshot) return 'No weather data';
   const { fetchedAt } = snapshot;
   return [
-    `${sample ? 'Sample data' : 'Data'} as of ${clockText(fetchedAt)} ${relativeDayText(fetchedAt, now)}`,
+    `${sample ? 'Sample data' : 'Data'} as of ${clockText(fetchedAt, formats)} ${relativeDayText(fetchedAt, now)}`,
     isFromFuture(snapshot, now) ? 'ahead of this clock' : ageText(now - fetchedAt),
     ...(isOlderThan(STALE_AFTER, snapshot, now) ? ['stale'] : []),
   ].join(' · ');

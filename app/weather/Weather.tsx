@@ -1,0 +1,82 @@
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { NoPlace } from '@/components/place/NoPlace';
+import { placeText } from '@/components/place/placeText';
+import { Screen } from '@/components/Screen';
+import { Heading, Text } from '@/components/Text';
+import { HourHeadings, HourRow } from '@/components/weather/HourRow';
+import { PressureChart } from '@/components/weather/PressureChart';
+import { RefreshButton } from '@/components/weather/RefreshButton';
+import { WeatherCredit } from '@/components/weather/WeatherCredit';
+import { useForecast } from '@/context/useForecast';
+import { useFormats } from '@/context/useFormats';
+import { useWeatherStatus } from '@/context/useWeatherStatus';
+import type { Place } from '@/services/location/places';
+import { calendarDate, dayText } from '@/utils/time';
+import { pressureChange, pressureDay, sharpChangeWarning } from '@/utils/weather/pressure';
+import { isExpired, listedHours } from '@/utils/weather/snapshot';
+import { dataAgeText, weatherNotice } from '@/utils/weather/status';
+
+const FIRST_ROWS = 10;
+
+function PlaceWeather({ place }: { place: Place }): ReactElement {
+  const formats = useFormats();
+  const { units } = formats;
+  const status = useWeatherStatus(place);
+  const rows = useDeferredValue(Infinity, FIRST_ROWS);
+  const { now } = status;
+  const snapshot = status.snapshot && !isExpired(status.snapshot, now) ? status.snapshot : null;
+  const hours = snapshot ? listedHours(snapshot, now).slice(0, rows) : [];
+  const pressures = snapshot ? pressureDay(snapshot, now) : [];
+
+  return (
+    <>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text strong numberOfLines={1}>
+            {placeText(place, now, formats).name}
+          </Text>
+          <Text size="small">{dataAgeText(status, formats)}</Text>
+        </View>
+        <RefreshButton />
+      </View>
+      <Notice
+        alarm
+        testID="pressure-banner"
+        text={snapshot && sharpChangeWarning(snapshot, now, formats)}
+      />
+      <Notice text={weatherNotice(status, units)} />
+      {hours.length > 0 && (
+        <Card tight title="Pressure over 24 hours">
+          {pressures.length > 0 ? (
+            <PressureChart points={pressures} now={now} />
+          ) : (
+            <Text>This forecast has no sea-level pressure for these hours.</Text>
+          )}
+        </Card>
+      )}
+      <WeatherCredit />
+      <View className="gap-1">
+        {snapshot &&
+          hours.map((hour, i) => (
+            <Fragment key={hour.time}>
+              {(i === 0 || calendarDate(hour.time) !== calendarDate(hours[i - 1].time)) && (
+                <>
+                  <Heading className="pt-2">{dayText(hour.time)}</Heading>
+                  <HourHeadings units={units} />
+                </>
+              )}
+              <HourRow hour={hour} change={pressureChange(snapshot, hour)} units={units} />
+            </Fragment>
+          ))}
+      </View>
+    </>
+  );
+}
+
+export default function Weather(): ReactElement {
+  const { place } = useForecast();
+  return <Screen>{place ? <PlaceWeather place={place} /> : <NoPlace />}</Screen>;
+}

@@ -1,0 +1,22 @@
+import { Stack } from '../stack';
+import Place from './Place';
+import WaterForm from './WaterForm';
+import Weather from './Weather';
+
+export type WeatherRoutes = {
+  Weather: undefined;
+  Place: undefined;
+  Water: undefined;
+};
+
+export const weatherScreens = (
+  <>
+    <Stack.Screen name="Weather" getComponent={() => Weather} />
+    <Stack.Screen name="Place" getComponent={() => Place} options={{ title: 'Forecast place' }} />
+    <Stack.Screen
+      name="Water"
+      getComponent={() => WaterForm}
+      options={{ title: 'Water temperature' }}
+    />
+  </>
+);

@@ -1,0 +1,111 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForecast } from '@/context/useForecast';
+import type { Records } from '@/context/useRecords';
+import { useServices } from '@/context/useServices';
+import { useSpot } from '@/context/useSpot';
+import { useSpots } from '@/context/useSpots';
+import { openPin, pinsIn, type Pin } from '@/utils/map/pins';
+import {
+  offsetOf,
+  pointAt,
+  SPOT_ZOOM,
+  viewOfAll,
+  WHOLE_WORLD,
+  type Size,
+  type Viewport,
+} from '@/utils/map/viewport';
+import type { Spot } from '@/utils/spots/spot';
+import { drawnArea } from './surface';
+import { useMapView, type MapView } from './useMapView';
+
+export type SpotMapState = {
+  map: MapView;
+  spots: Records<Spot>;
+  pins: Pin[];
+  selected: Spot | null;
+  /** The card goes where it does not hide its spot. */
+  cardOnTop: boolean;
+  /** Spots at one point, for the user to choose from. */
+  stack: Spot[] | null;
+  select: (spot: Spot | null) => void;
+  tap: (pin: Pin | null) => void;
+  jumpTo: (spot: Spot) => void;
+  showAll: () => void;
+};
+
+const CARD_HEIGHT = 200;
+const EDGE = 24;
+const CONTROLS_WIDTH = 60;
+
+/** `saved` names a spot that was just saved, which is selected and, if need be, brought into view. */
+export function useSpotMap(saved: { id: string } | undefined): SpotMapState {
+  const { vault, locator } = useServices();
+  const { place } = useForecast();
+  const spots = useSpots();
+  const [selection, setSelection] = useState<{ id: string; cardOnTop: boolean } | null>(null);
+  const [stack, setStack] = useState<Spot[] | null>(null);
+  const selected = useSpot(selection?.id ?? null);
+
+  function opening(size: Size): Viewport | null {
+    const left = vault.privateValues.read('mapView');
+    if (left) return left;
+    if (!spots.loaded && !spots.problem) return null;
+    if (spots.items.length > 0) return viewOfAll(spots.items, size);
+    const here = locator.get().fix ?? place;
+    return here ? { lat: here.lat, lon: here.lon, zoom: SPOT_ZOOM - 1 } : WHOLE_WORLD;
+  }
+  const map = useMapView(opening, (view) => vault.privateValues.note('mapView', view));
+  const { view, size } = map;
+  // The first view is "where it was left" too, unless it was only for want of anything better.
+  useEffect(() => {
+    if (view && view !== WHOLE_WORLD && !vault.privateValues.read('mapView'))
+      vault.privateValues.note('mapView', view);
+  }, [view, vault]);
+
+  function select(spot: Spot | null): void {
+    const low = spot && view && size && offsetOf(spot, view).y > size.height / 2 - CARD_HEIGHT;
+    setSelection(spot && { id: spot.id, cardOnTop: !!low });
+    setStack(null);
+  }
+  function jumpTo(spot: Spot): void {
+    const zoom = Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1);
+    map.moveTo({ ...pointAt({ x: 0, y: CARD_HEIGHT / 2.5 }, { ...spot, zoom }), zoom });
+    setSelection({ id: spot.id, cardOnTop: false });
+  }
+  function tap(pin: Pin | null): void {
+    if (!pin || !view || !size) return select(null);
+    const outcome = openPin(pin, spots.items, view, size);
+    if (!Array.isArray(outcome)) map.moveTo(outcome);
+    else if (outcome.length === 1) select(outcome[0]);
+    else setStack(outcome);
+  }
+
+  const reveal = useEffectEvent((id: string) => {
+    const spot = vault.spots.peek(id);
+    if (!spot || !view || !size) return;
+    const { x, y } = offsetOf(spot, view);
+    const inView =
+      x > EDGE - size.width / 2 &&
+      x < size.width / 2 - CONTROLS_WIDTH &&
+      Math.abs(y) < size.height / 2 - EDGE;
+    if (inView) select(spot);
+    else jumpTo(spot);
+  });
+  useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the route's parameter is an event.
+    if (saved) reveal(saved.id);
+  }, [saved]);
+
+  return {
+    map,
+    spots,
+    pins: view && size ? pinsIn(spots.items, selected, view, drawnArea(size)) : [],
+    selected,
+    cardOnTop: selection?.cardOnTop ?? false,
+    stack,
+    select,
+    tap,
+    jumpTo,
+    showAll: () => size && map.moveTo(viewOfAll(spots.items, size)),
+  };
+}

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { between, Id, LIMITS, orNull, textUpTo, Time } from '../schema';
+
+export const LENGTH_CM = { min: 1, max: 300 };
+export const WEIGHT_KG = { min: 0.001, max: 1000 };
+
+export const CatchSchema = v.object({
+  id: Id,
+  /** Any id, since a catch outlives its species' row in the bundled table. */
+  species: Id,
+  lengthCm: orNull(between(LENGTH_CM.min, LENGTH_CM.max)),
+  weightKg: orNull(between(WEIGHT_KG.min, WEIGHT_KG.max)),
+  /** The id of an encrypted photo. It is never a path. */
+  photoUri: orNull(Id),
+  spotId: orNull(Id),
+  caughtAt: Time,
+  bait: orNull(textUpTo(LIMITS.bait)),
+  notes: orNull(textUpTo(LIMITS.notes)),
+  measuredWithRuler: v.optional(v.boolean(), false),
+  updatedAt: Time,
+});
+
+export type Catch = v.InferOutput<typeof CatchSchema>;
+
+/** What it takes to make a catch. The schema fills in the rest. */
+export type NewCatch = Omit<v.InferInput<typeof CatchSchema>, 'id' | 'updatedAt'>;
