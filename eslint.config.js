@@ -27,6 +27,11 @@ const PRESSABLE = {
   message: 'Use Tappable, which guards against double taps.',
 };
 
+const STORAGE = {
+  regex: '(^|/)services/storage(/|$)|^expo-(sqlite|crypto|secure-store|file-system)|async-storage',
+  message: 'Views reach stored data through its service.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
   expo,
@@ -53,9 +58,9 @@ module.exports = defineConfig([
       'import/no-duplicates': ['error', { 'prefer-inline': true }],
     },
   },
-  layer('app', [], [PRESSABLE]),
-  { ...layer('components', ['app'], [PRESSABLE]), ignores: ['components/Tap*.tsx'] },
-  layer('context', ['app', 'components']),
+  layer('app', [], [PRESSABLE, STORAGE]),
+  { ...layer('components', ['app'], [PRESSABLE, STORAGE]), ignores: ['components/Tap*.tsx'] },
+  layer('context', ['app', 'components'], [STORAGE]),
   layer('services', ['app', 'components', 'context']),
   layer(
     'utils',

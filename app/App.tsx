@@ -8,6 +8,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ICON_FONT } from '@/components/Icon';
 import { LockCover } from '@/components/LockCover';
 import { TapShield } from '@/components/TapShield';
@@ -40,7 +41,9 @@ export default function App(): ReactElement {
           <CoreServicesContext value={core}>
             {(fontsLoaded || fontError) && (
               <LockCover>
-                <Gate />
+                <ErrorBoundary>
+                  <Gate />
+                </ErrorBoundary>
               </LockCover>
             )}
           </CoreServicesContext>

@@ -11,19 +11,21 @@ import { TargetSpecies } from '@/context/useTarget';
 import LaunchFailure from './LaunchFailure';
 import MainNavigator from './MainNavigator';
 import OnboardingNavigator from './onboarding/OnboardingNavigator';
+import Upgrade from './Upgrade';
 
 /** A browser keeps page titles in its history, so a spot's name must never become one. */
 const TITLE = { formatter: () => 'Fishing Assistant' };
 
 export default function Gate(): ReactElement | null {
-  const { services, failure } = useStore(useCoreServices().startup);
+  const { services, upgrade, failure } = useStore(useCoreServices().startup);
   const { locked } = useLockState();
   const { onboarded } = usePreferences();
-  const somethingToShow = !!services || !!failure || locked;
+  const somethingToShow = !!services || !!upgrade || !!failure || locked;
   useEffect(() => {
     if (somethingToShow) SplashScreen.hide();
   }, [somethingToShow]);
 
+  if (upgrade) return <Upgrade progress={upgrade} />;
   if (failure) return <LaunchFailure {...failure} />;
   if (!services) return null;
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { backControl } from '@/components/backControl';
+import { guardedScreen } from '@/components/ErrorBoundary';
 import { headerOptions } from '@/components/header';
 import { calendarScreens } from './calendar/screens';
 import { catchScreens } from './catches/screens';
@@ -16,6 +17,7 @@ import { weatherScreens } from './weather/screens';
 export default function MainNavigator(): ReactElement {
   return (
     <Stack.Navigator
+      screenLayout={guardedScreen}
       screenOptions={({ navigation }) => ({ ...headerOptions, ...backControl(navigation.goBack) })}
     >
       <Stack.Screen

@@ -2,12 +2,14 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
+import { guardedScreen } from '@/components/ErrorBoundary';
 import { headerOptions } from '@/components/header';
 import { Icon } from '@/components/Icon';
 import { palette } from '@/components/theme';
+import { useServices } from '@/context/useServices';
 import Calendar from './calendar/Calendar';
 import Stats from './catches/Stats';
 import Dashboard from './dashboard/Dashboard';
@@ -20,6 +22,17 @@ const ICONS = { Dashboard: 'fish', Map: 'map', Calendar: 'moon', Stats: 'stats-c
 
 export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const { catchDrafts } = useServices();
+  useEffect(() => {
+    const { recovered } = catchDrafts;
+    if (recovered)
+      navigation.navigate('CatchForm', {
+        id: recovered.id,
+        rulerCm: recovered.rulerCm,
+        recovered: true,
+      });
+  }, [catchDrafts, navigation]);
+
   const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
     ...headerOptions,
     headerStyle: { height: 56 + top },
@@ -44,7 +57,10 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>): React
     tabBarStyle: { height: 58 + bottom, backgroundColor: palette.white, borderTopWidth: 2 },
   });
   return (
-    <Tabs.Navigator screenOptions={({ route }) => optionsOf(route.name)}>
+    <Tabs.Navigator
+      screenLayout={guardedScreen}
+      screenOptions={({ route }) => optionsOf(route.name)}
+    >
       <Tabs.Screen
         name="Dashboard"
         component={Dashboard}

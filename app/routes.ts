@@ -13,8 +13,8 @@ import type { WeatherRoutes } from './weather/screens';
 
 export type TabRoutes = {
   Dashboard: undefined;
-  /** Each new `show` object selects that spot and brings it into view. */
-  Map: { show: { id: string } } | undefined;
+  /** Each new `show` object brings those spots into view, and selects one that is alone. */
+  Map: { show: { ids: string[] } } | undefined;
   Calendar: undefined;
   Stats: undefined;
 };

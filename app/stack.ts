@@ -7,6 +7,6 @@ import type { MainRoutes } from './routes';
  */
 export const Stack = createNativeStackNavigator<MainRoutes>();
 
-export const formTitle = (params: { start: object }, noun: string): { title: string } => ({
-  title: `${'id' in params.start ? 'Edit' : 'New'} ${noun}`,
+export const formTitle = (params: { id?: string }, noun: string): { title: string } => ({
+  title: `${params.id ? 'Edit' : 'New'} ${noun}`,
 });

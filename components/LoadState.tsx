@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import type { Records } from '@/context/useRecords';
-import { counted } from '@/utils/text';
+import type { Loaded } from '@/context/useRecords';
+import { useTask } from '@/context/useTask';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
-type Props = { records: Records<unknown>; one: string; many: string };
+type Props = { records: Loaded<unknown>; many: string };
 
 /** Says that records are still opening, failed to, or are partly damaged. Silent when all is well. */
-export function LoadState({ records, one, many }: Props): ReactElement {
-  const { loaded, damaged, problem, retry } = records;
+export function LoadState({ records, many }: Props): ReactElement {
+  const { loaded, damaged, problem, retry, dismissDamage } = records;
+  const task = useTask();
   if (problem) {
     return (
-      <Notice alarm text={`Your ${many} could not be read: ${problem}`}>
+      <Notice alarm text={`Your ${many} could not be read. ${problem}`}>
         <Button label="Retry" onPress={retry} />
       </Notice>
     );
@@ -20,10 +21,13 @@ export function LoadState({ records, one, many }: Props): ReactElement {
   return (
     <Notice
       alarm
+      testID="damage-notice"
       text={
-        damaged > 0 &&
-        `${counted(damaged, `damaged ${one}`, `damaged ${many}`)} could not be read. Nothing was deleted, and the rest are shown.`
+        damaged &&
+        (task.problem ??
+          `Some of your ${many} are damaged and could not be read. Nothing was deleted, and the rest are shown.`)
       }
+      onDismiss={() => task.run(dismissDamage)}
     />
   );
 }

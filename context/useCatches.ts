@@ -1,5 +1,5 @@
 import type { Catch } from '@/utils/catches/catch';
-import { useRecords, type Records } from './useRecords';
+import { useRecords, type Loaded } from './useRecords';
 import { useServices } from './useServices';
 
-export const useCatches = (): Records<Catch> => useRecords(useServices().vault.catches);
+export const useCatches = (): Loaded<Catch> => useRecords(useServices().catches);

@@ -1,5 +1,4 @@
-import { useRecords, type Records } from './useRecords';
+import { useRecords, type Loaded } from './useRecords';
 import { useServices } from './useServices';
 
-export const useFavourites = (): Records<{ id: string }> =>
-  useRecords(useServices().vault.favourites);
+export const useFavourites = (): Loaded<{ id: string }> => useRecords(useServices().favourites);

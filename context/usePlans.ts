@@ -1,5 +1,5 @@
 import type { Plan } from '@/utils/plans/plan';
-import { useRecords, type Records } from './useRecords';
+import { useRecords, type Loaded } from './useRecords';
 import { useServices } from './useServices';
 
-export const usePlans = (): Records<Plan> => useRecords(useServices().vault.plans);
+export const usePlans = (): Loaded<Plan> => useRecords(useServices().plans);

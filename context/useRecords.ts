@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import type { Collection, Listing, Stored } from '@/services/storage/collection';
+import type { Listing, Records } from '@/services/records/records';
 import { useStore } from './useStore';
 
-export type Records<T> = Listing<T> & { retry: () => void };
+export type Loaded<T> = Listing<T> & { retry: () => void; dismissDamage: () => Promise<void> };
 
-export function useRecords<T extends Stored>(collection: Collection<T>): Records<T> {
-  useEffect(() => void collection.load(), [collection]);
-  return { ...useStore(collection), retry: collection.load };
+export function useRecords<T extends { id: string }>(records: Records<T>): Loaded<T> {
+  useEffect(() => void records.load(), [records]);
+  return { ...useStore(records), retry: records.load, dismissDamage: records.dismissDamage };
 }

@@ -1,10 +1,6 @@
-import { useEffect, useSyncExternalStore } from 'react';
 import type { Spot } from '@/utils/spots/spot';
+import { useRecord } from './useRecord';
 import { useServices } from './useServices';
 
-/** One spot, or null once it is deleted. */
-export function useSpot(id: string | null): Spot | null {
-  const { spots } = useServices().vault;
-  useEffect(() => void spots.load(), [spots]);
-  return useSyncExternalStore(spots.subscribe, () => (id && spots.peek(id)) || null);
-}
+export const useSpot = (id: string | null | undefined): Spot | null =>
+  useRecord(useServices().spots, id);

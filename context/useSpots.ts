@@ -1,5 +1,5 @@
 import type { Spot } from '@/utils/spots/spot';
-import { useRecords, type Records } from './useRecords';
+import { useRecords, type Loaded } from './useRecords';
 import { useServices } from './useServices';
 
-export const useSpots = (): Records<Spot> => useRecords(useServices().vault.spots);
+export const useSpots = (): Loaded<Spot> => useRecords(useServices().spots);

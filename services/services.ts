@@ -1,72 +1,83 @@
-import { loadAndSweep } from './catchLog';
-import { isLocationAllowed, Locator } from './location/locator';
-import { Places } from './location/places';
+import type { Viewport } from '@/utils/map/viewport';
+import { sweepTemporary } from './files/temporary';
+import { CatchDrafts } from './photos/drafts';
+import { Photos } from './photos/photos';
+import { Catches } from './records/catches';
+import { Favourites } from './records/favourites';
+import { Plans } from './records/plans';
+import { Records } from './records/records';
+import { Spots } from './records/spots';
+import type { ValueRow } from './storage/privateValues';
+import type { OpenOptions } from './storage/unlock';
 import { openVault, type Vault } from './storage/vault';
-import { SpotUndo } from './undo';
-import { NO_CACHE, SealedCache } from './weather/cache';
-import { Forecaster } from './weather/forecaster';
-import { weatherSetup, type WeatherSetup } from './weather/setup';
+import { Undo } from './undo';
+import { openForecast, type ForecastServices } from './weather/services';
 
-/** The angler's data once it is unlocked, with the services that work on it. */
-export type Services = {
-  vault: Vault;
-  locator: Locator;
-  places: Places;
-  forecaster: Forecaster;
-  weather: WeatherSetup;
-  undo: SpotUndo;
+/** The services that work on the angler's data, once it is unlocked. */
+export type Services = ForecastServices & {
+  spots: Spots;
+  catches: Catches;
+  plans: Plans;
+  favourites: Favourites;
+  photos: Photos;
+  catchDrafts: CatchDrafts;
+  undo: Undo;
+  /** Where the spot map was left. */
+  lastMapView: { read: () => Viewport | undefined; keep: (view: Viewport) => void };
+  /** The picked point and the like, for the notice that one was damaged. */
+  privateValues: Records<ValueRow>;
   /** Decrypts the rest in the background. The dashboard calls it once it is on screen. */
   preload: () => Promise<void>;
-  /** On opening and on return to the foreground: a new fix, and new weather if that is due. */
-  resume: () => void;
-  /** The same, because the user asked: the weather is fetched whatever its age. */
-  refresh: () => Promise<void>;
-  close: () => Promise<void>;
 };
 
 /** Resolves with the place and its cached weather ready, having read nothing else. */
-export async function openServices(): Promise<Services> {
-  const [vault, locationAllowed] = await Promise.all([openVault(), isLocationAllowed()]);
-  const weather = weatherSetup();
-  const locator = new Locator(vault.privateValues, locationAllowed);
-  const places = new Places(vault, locator);
-  const forecaster = new Forecaster(
-    weather.source,
-    weather.sample ? NO_CACHE : new SealedCache(vault),
-  );
-  const undo = new SpotUndo(vault);
+export async function servicesOf(vault: Vault): Promise<Services> {
+  const { privateValues } = vault;
+  const photos = new Photos(vault);
+  const catchDrafts = new CatchDrafts(privateValues, photos);
+  const [spots, catches] = [new Spots(vault), new Catches(vault, photos)];
+  const undo = new Undo();
 
-  const follow = (): Promise<void> => forecaster.show(places.get().place);
-  await places.restore().catch(async (error: unknown) => {
-    await vault.close();
-    throw error;
-  });
-  await follow();
-  const unfollow = places.subscribe(follow);
+  await catchDrafts.recover();
+  try {
+    sweepTemporary();
+  } catch {
+    // What cannot be deleted now must not keep the app shut.
+  }
+  const forecast = await openForecast(vault);
 
   let preloading: Promise<void> | undefined;
   return {
-    vault,
-    locator,
-    places,
-    forecaster,
-    weather,
+    ...forecast,
+    spots,
+    catches,
+    plans: new Plans(vault),
+    favourites: new Favourites(vault.favourites),
+    photos,
+    catchDrafts,
     undo,
-    preload: () => (preloading ??= loadAndSweep(vault)),
-    resume() {
-      void locator.locate({ ask: false });
-      void forecaster.refreshIfDue();
+    lastMapView: {
+      read: () => privateValues.read('mapView'),
+      keep: (view) => privateValues.note('mapView', view),
     },
-    refresh() {
-      void locator.locate({ ask: false });
-      return forecaster.refresh();
-    },
+    privateValues: new Records<ValueRow>(privateValues.rows),
+    preload: () =>
+      (preloading ??= spots
+        .load()
+        .then(catches.load)
+        .then(() => photos.sweep())),
     async close() {
-      unfollow();
       undo.clear();
-      await forecaster.show(null);
+      await forecast.close();
       await vault.close();
-      locator.forget();
     },
   };
+}
+
+export async function openServices(options?: OpenOptions): Promise<Services> {
+  const vault = await openVault(options);
+  return servicesOf(vault).catch(async (error: unknown) => {
+    await vault.close();
+    throw error;
+  });
 }

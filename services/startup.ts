@@ -1,76 +1,68 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { errorText, UserError } from '@/utils/errors';
+import { errorText } from '@/utils/errors';
+import type { Progress } from '@/utils/progress';
+import { eraseEverything, noteErasing, wasErasing } from './erase';
 import type { Lock } from './lock/lock';
-import { removeAllPhotos } from './photos/folder';
 import type { Preferences } from './preferences';
 import { openServices, type Services } from './services';
-import { NewerFormat } from './storage/database';
-import { destroyVault, KeyUnreadable } from './storage/vault';
+import { Unreadable } from './storage/failures';
 import { Store } from './store';
 
-/** With neither a services nor a failure, the app is still opening. */
-export type Launch = {
-  services: Services | null;
-  failure: { text: string; erasable: boolean } | null;
+export type StartupFailure = {
+  text: string;
+  /** The data may never open again, so that starting anew is a way out. */
+  hopeless: boolean;
+  /** How many times in a row opening has failed. */
+  attempts: number;
 };
 
-/** Set before an erase and cleared after it, so that an interrupted one finishes at the next start. */
-const ERASING = 'erasing';
+/** With none of them, the app is still opening. */
+export type StartupState = {
+  services: Services | null;
+  upgrade: Progress | null;
+  failure: StartupFailure | null;
+};
 
-function failureText(error: unknown): string {
-  if (error instanceof KeyUnreadable) {
-    return 'Your data is here, but the key that opens it could not be read. This can pass after a restart of the phone. A key never moves to a new phone or back from a backup. Nothing has been changed.';
-  }
-  if (error instanceof NewerFormat) {
-    return 'Your data was saved by a newer version of this app. Update the app to open it. Nothing has been changed.';
-  }
-  return `Your data could not be opened: ${errorText(error)}`;
-}
+const OPENING: StartupState = { services: null, upgrade: null, failure: null };
 
 /** Takes the app from nothing to open: settings, then the lock, and only then the key and the data. */
-export class Startup extends Store<Launch> {
+export class Startup extends Store<StartupState> {
+  private erasing = false;
+
   constructor(
     private readonly preferences: Preferences,
     private readonly lock: Lock,
   ) {
-    super({ services: null, failure: null });
+    super(OPENING);
   }
 
+  /** An earlier failure stays on screen until this one has its outcome. */
   async open(): Promise<void> {
-    this.set({ services: null, failure: null });
-    let admitted = false;
     try {
-      if ((await AsyncStorage.getItem(ERASING)) === 'true') await this.finishErase();
+      if (this.erasing || (await wasErasing())) await eraseEverything(this.preferences);
+      this.erasing = false;
       await this.preferences.load();
       await this.lock.requireUnlock();
-      admitted = true;
-      const services = await openServices();
-      this.set({ services });
-      if (this.preferences.get().onboarded) services.resume();
+      const { onboarded } = this.preferences.get();
+      const services = await openServices({
+        expectData: onboarded,
+        onProgress: (upgrade) => this.set({ upgrade }),
+      });
+      this.set({ ...OPENING, services });
+      if (onboarded) services.resume();
     } catch (error) {
-      this.set({ failure: { text: failureText(error), erasable: admitted } });
+      const attempts = (this.get().failure?.attempts ?? 0) + 1;
+      const failure = { text: errorText(error), hopeless: error instanceof Unreadable, attempts };
+      this.set({ ...OPENING, failure });
     }
   }
 
   async erase(): Promise<void> {
-    await AsyncStorage.setItem(ERASING, 'true');
+    this.erasing = true;
+    await noteErasing();
     const { services } = this.get();
-    this.set({ services: null, failure: null });
+    this.set(OPENING);
     // Even a database that will not close is deleted next.
     await services?.close().catch(() => undefined);
     await this.open();
-  }
-
-  private async finishErase(): Promise<void> {
-    try {
-      await destroyVault();
-      await removeAllPhotos();
-      await this.preferences.erase();
-      await AsyncStorage.removeItem(ERASING);
-    } catch (error) {
-      throw new UserError(
-        `An erase did not finish, and Retry will complete it. ${errorText(error)}`,
-      );
-    }
   }
 }

@@ -1,41 +1,40 @@
-import type { Spot } from '@/utils/spots/spot';
-import { removeSpot, restoreSpot, type RemovedSpot } from './storage/spotRemoval';
-import type { Vault } from './storage/vault';
 import { Store } from './store';
+
+/** Something that was just done, in words, and how to take it back. */
+export type UndoOffer = { text: string; takeBack: () => Promise<unknown> };
 
 const UNDO_MS = 10_000;
 
-/** Deletes spots at once, and remembers each for ten seconds. The newest is last. */
-export class SpotUndo extends Store<{ removed: RemovedSpot[] }> {
-  private readonly timers = new Map<RemovedSpot, ReturnType<typeof setTimeout>>();
+/** What can still be undone. The newest is last. */
+export class Undo extends Store<{ offers: UndoOffer[] }> {
+  private readonly timers = new Map<UndoOffer, ReturnType<typeof setTimeout>>();
 
-  constructor(private readonly vault: Vault) {
-    super({ removed: [] });
+  constructor() {
+    super({ offers: [] });
   }
 
-  async remove(spot: Spot): Promise<void> {
-    const removed = await removeSpot(this.vault, spot);
+  offer(offer: UndoOffer, lastsMs: number = UNDO_MS): void {
     this.timers.set(
-      removed,
-      setTimeout(() => this.drop(removed), UNDO_MS),
+      offer,
+      setTimeout(() => this.drop(offer), lastsMs),
     );
-    this.set({ removed: [...this.timers.keys()] });
+    this.set({ offers: [...this.timers.keys()] });
   }
 
   /** If this fails the offer stays, with no time limit. */
-  async restore(removed: RemovedSpot): Promise<void> {
-    clearTimeout(this.timers.get(removed));
-    await restoreSpot(this.vault, removed);
-    this.drop(removed);
+  async accept(offer: UndoOffer): Promise<void> {
+    clearTimeout(this.timers.get(offer));
+    await offer.takeBack();
+    this.drop(offer);
+  }
+
+  drop(offer: UndoOffer): void {
+    clearTimeout(this.timers.get(offer));
+    this.timers.delete(offer);
+    this.set({ offers: [...this.timers.keys()] });
   }
 
   clear(): void {
-    this.get().removed.forEach((removed) => this.drop(removed));
-  }
-
-  private drop(removed: RemovedSpot): void {
-    clearTimeout(this.timers.get(removed));
-    this.timers.delete(removed);
-    this.set({ removed: [...this.timers.keys()] });
+    this.get().offers.forEach((offer) => this.drop(offer));
   }
 }

@@ -9,6 +9,8 @@ export function valueOf<T>(result: Result<T>): T {
   return result.value;
 }
 
+export const OTHER_TAB = 'The app is open in another tab or window. Close that one and try again.';
+
 /** What SQLite, the phones' file systems and browsers call each cause. */
 const CAUSES = {
   full: {
@@ -17,7 +19,7 @@ const CAUSES = {
   },
   otherTab: {
     pattern: /NoModificationAllowed|Access Handle|Invalid VFS state/i,
-    text: 'The app is open in another tab or window. Close that one and try again.',
+    text: OTHER_TAB,
   },
   damage: {
     pattern:

@@ -59,7 +59,7 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
         </Text>
         <Button label="Earlier" onPress={() => setEarlier(earlier + 1)} />
       </View>
-      {(plans.loaded || plans.problem) && <LoadState records={plans} one="plan" many="plans" />}
+      {(plans.loaded || plans.problem) && <LoadState records={plans} many="plans" />}
       {months.map((first) => (
         <MonthGrid
           key={`${first} ${zone}`}
@@ -78,7 +78,7 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
           place={place}
           date={open}
           plans={plans.items.filter(({ date }) => date === open)}
-          onPlan={(start) => navigation.navigate('PlanForm', { start })}
+          onPlan={(plan) => navigation.navigate('PlanForm', plan)}
           onClose={() => setOpen(null)}
         />
       )}

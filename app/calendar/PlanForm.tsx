@@ -5,25 +5,25 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { SpotField } from '@/components/form/SpotField';
 import { useEntryForm } from '@/components/form/useEntryForm';
 import { useServices } from '@/context/useServices';
-import { newId } from '@/services/storage/vault';
 import { readPlan } from '@/utils/forms/plan';
 import { daySpan, DAY } from '@/utils/time';
 import type { ScreenProps } from '../routes';
 
 export default function PlanForm({ navigation, route }: ScreenProps<'PlanForm'>): ReactElement {
-  const { start } = route.params;
-  const plan = 'id' in start ? start : null;
-  const { plans } = useServices().vault;
-  const [id] = useState(() => plan?.id ?? newId());
+  const { params } = route;
+  const { plans } = useServices();
+  // The plan was on screen a moment ago, so it is in memory.
+  const [start] = useState(() => (params.id === undefined ? params : plans.find(params.id)));
+  const { id } = params;
   const { form, entry } = useEntryForm({
     // Midday keeps to its date if the zone changes while the form is open.
     text: {
-      date: daySpan(start.date).start + DAY / 2,
-      note: plan?.note ?? '',
-      spotId: plan?.spotId ?? '',
+      date: start ? daySpan(start.date).start + DAY / 2 : NaN,
+      note: start?.note ?? '',
+      spotId: start?.spotId ?? '',
     },
     read: readPlan,
-    save: (fields) => plans.save({ ...fields, id, updatedAt: Date.now() }),
+    save: (fields) => (id ? plans.update(id, fields) : plans.add(fields)),
     leave: navigation.goBack,
   });
   const { control } = form;
@@ -33,7 +33,7 @@ export default function PlanForm({ navigation, route }: ScreenProps<'PlanForm'>)
       <DateField control={control} name="date" label="Date" testID="plan-date" />
       <TextField control={control} name="note" label="Note" testID="plan-note" multiline />
       <SpotField control={control} name="spotId" label="Spot" testID="plan-spot" />
-      {plan && (
+      {id && (
         <DeleteButton
           testID="plan-delete"
           label="Delete plan"

@@ -1,10 +1,9 @@
-import type { Plan } from '@/utils/plans/plan';
 import type { CalendarDate } from '@/utils/time';
 import { formTitle, Stack } from '../stack';
 import PlanForm from './PlanForm';
 
 export type CalendarRoutes = {
-  PlanForm: { start: Plan | { date: CalendarDate } };
+  PlanForm: { id: string } | { id?: undefined; date: CalendarDate; spotId?: string; note?: string };
 };
 
 export const calendarScreens = (

@@ -7,12 +7,11 @@ import { Fact } from '@/components/Fact';
 import { NotesCard } from '@/components/NotesCard';
 import { Screen } from '@/components/Screen';
 import { Title } from '@/components/Text';
-import { useCatches } from '@/context/useCatches';
 import { useFormats } from '@/context/useFormats';
+import { useRecord } from '@/context/useRecord';
 import { useServices } from '@/context/useServices';
 import { useSpot } from '@/context/useSpot';
-import { removeCatch } from '@/services/catchLog';
-import { speciesById } from '@/utils/content/species';
+import { speciesName } from '@/utils/content/species';
 import { momentText } from '@/utils/time';
 import { measureText } from '@/utils/units';
 import type { ScreenProps } from '../routes';
@@ -22,19 +21,19 @@ export default function CatchDetail({
   route,
 }: ScreenProps<'CatchDetail'>): ReactElement | null {
   const formats = useFormats();
-  const { vault } = useServices();
+  const { catches } = useServices();
   const { units } = formats;
-  const fish = useCatches().items.find(({ id }) => id === route.params.id);
+  const fish = useRecord(catches, route.params.id);
   const spot = useSpot(fish?.spotId ?? null);
   if (!fish) return null;
 
-  const { name } = speciesById(fish.species);
+  const name = speciesName(fish.species);
   const how = fish.measuredWithRuler ? ', by ruler' : '';
   return (
     <Screen>
       <Card testID="catch-detail">
         <Title>{name}</Title>
-        {fish.photoUri && <Photo name={fish.photoUri} />}
+        {fish.photoUri && <Photo id={fish.photoUri} />}
         <Fact
           label="Length"
           value={
@@ -54,14 +53,14 @@ export default function CatchDetail({
         testID="catch-edit"
         icon="create-outline"
         label="Edit"
-        onPress={() => navigation.navigate('CatchForm', { start: fish })}
+        onPress={() => navigation.navigate('CatchForm', { id: fish.id })}
       />
       <DeleteButton
         testID="catch-delete"
         label="Delete catch"
         question={`Delete this ${name.toLowerCase()}?`}
         consequence={`${fish.photoUri ? 'Its photo is deleted too. ' : ''}This cannot be undone.`}
-        onConfirm={() => removeCatch(vault, fish).then(navigation.goBack)}
+        onConfirm={() => catches.remove(fish.id).then(navigation.goBack)}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { PhotoField } from '@/components/catches/PhotoField';
@@ -8,51 +8,52 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { SpotField } from '@/components/form/SpotField';
 import { useEntryForm } from '@/components/form/useEntryForm';
 import { usePreferences } from '@/context/usePreferences';
+import { useRecord } from '@/context/useRecord';
 import { useServices } from '@/context/useServices';
 import { useTarget } from '@/context/useTarget';
-import { saveCatch } from '@/services/catchLog';
-import { newId } from '@/services/storage/vault';
 import type { Catch } from '@/utils/catches/catch';
-import { SPECIES_CHOICES } from '@/utils/content/species';
-import { catchText, readCatch } from '@/utils/forms/catch';
+import { speciesChoicesWith } from '@/utils/content/species';
+import { catchText, readCatch, type CatchFields } from '@/utils/forms/catch';
 import type { ScreenProps } from '../routes';
 
 const BLANK = {
-  lengthCm: null,
   weightKg: null,
   photoUri: null,
-  spotId: null,
   bait: null,
   notes: null,
-  measuredWithRuler: false,
 };
 
-export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'>): ReactElement {
-  const { vault } = useServices();
+type Props = ScreenProps<'CatchForm'> & { stored: Catch | null };
+
+function Form({ navigation, route, stored }: Props): ReactElement {
+  const { catches, catchDrafts } = useServices();
   const { units } = usePreferences();
   const { species } = useTarget();
-  const [start] = useState<Catch>(() => ({
-    ...BLANK,
-    id: newId(),
-    updatedAt: 0,
-    species: species.id,
-    caughtAt: Date.now(),
-    ...route.params.start,
-  }));
+  const { id, spotId = null, rulerCm, recovered } = route.params;
+  const [start] = useState<CatchFields>(
+    () =>
+      stored ?? {
+        ...BLANK,
+        species: species.id,
+        caughtAt: Date.now(),
+        spotId,
+        lengthCm: rulerCm ?? null,
+      },
+  );
   const [copyingPhoto, setCopyingPhoto] = useState(false);
-  const fromRuler = start.measuredWithRuler && !route.params.start.id;
+  const byRuler = stored?.measuredWithRuler ?? rulerCm !== undefined;
+  useEffect(() => (recovered ? () => catchDrafts.forget() : undefined), [recovered, catchDrafts]);
 
   const { form, entry } = useEntryForm({
     text: catchText(start, units),
+    typed: recovered ? catchDrafts.recovered?.text : undefined,
     read: (text) => readCatch(text, start, units, Date.now()),
-    save: (fields) =>
-      saveCatch(vault, {
-        ...fields,
-        id: start.id,
-        updatedAt: Date.now(),
-        measuredWithRuler: start.measuredWithRuler && fields.lengthCm === start.lengthCm,
-      }),
-    leave: () => (fromRuler ? navigation.popTo('Tabs', { screen: 'Stats' }) : navigation.goBack()),
+    save(fields) {
+      const all = { ...fields, measuredWithRuler: byRuler && fields.lengthCm === start.lengthCm };
+      return id ? catches.update(id, all) : catches.add(all);
+    },
+    leave: () =>
+      rulerCm === undefined ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Stats' }),
   });
   const { control } = form;
   const {
@@ -71,7 +72,7 @@ export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'
         name="species"
         label="Species"
         testID="catch-species"
-        choices={SPECIES_CHOICES}
+        choices={speciesChoicesWith(start.species)}
       />
       <View className="flex-row gap-2">
         <MeasureField
@@ -92,10 +93,10 @@ export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'
         />
       </View>
       <PhotoField
-        name={photo}
+        id={photo}
         onChange={setPhoto}
         onCopying={setCopyingPhoto}
-        isSaved={(name) => vault.catches.peek(start.id)?.photoUri === name}
+        draft={() => ({ id, rulerCm, text: form.getValues() })}
       />
       <SpotField control={control} name="spotId" label="Spot" testID="catch-spot" />
       <DateField
@@ -109,4 +110,10 @@ export default function CatchForm({ navigation, route }: ScreenProps<'CatchForm'
       <TextField control={control} name="notes" label="Notes" testID="catch-notes" multiline />
     </FormScreen>
   );
+}
+
+export default function CatchForm(props: ScreenProps<'CatchForm'>): ReactElement | null {
+  const { id } = props.route.params;
+  const stored = useRecord(useServices().catches, id);
+  return id && !stored ? null : <Form {...props} stored={stored} />;
 }

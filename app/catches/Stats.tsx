@@ -40,7 +40,7 @@ export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
           icon="add"
           label="Add catch"
           className="grow"
-          onPress={() => navigation.navigate('CatchForm', { start: {} })}
+          onPress={() => navigation.navigate('CatchForm', {})}
         />
         <Button
           icon="resize-outline"
@@ -49,7 +49,7 @@ export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
           onPress={() => navigation.navigate('Ruler')}
         />
       </View>
-      <LoadState records={catches} one="catch" many="catches" />
+      <LoadState records={catches} many="catches" />
       {any && (
         <>
           <Summary catches={catches.items} />

@@ -1,10 +1,10 @@
-import type { Catch } from '@/utils/catches/catch';
 import { formTitle, Stack } from '../stack';
 import CatchDetail from './CatchDetail';
 import CatchForm from './CatchForm';
 
 export type CatchRoutes = {
-  CatchForm: { start: Partial<Catch> };
+  /** `id` edits a catch. `recovered` brings back the form that the app was ended in. */
+  CatchForm: { id?: string; spotId?: string; rulerCm?: number; recovered?: boolean };
   CatchDetail: { id: string };
 };
 

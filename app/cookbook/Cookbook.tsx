@@ -4,6 +4,7 @@ import { Empty } from '@/components/Empty';
 import { SearchInput } from '@/components/Field';
 import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
+import { LoadState } from '@/components/LoadState';
 import { Select } from '@/components/Select';
 import { useFavourites } from '@/context/useFavourites';
 import { choicesOf, orNone } from '@/utils/choices';
@@ -18,11 +19,11 @@ const COOKED = orNone(
 );
 
 export default function Cookbook({ navigation }: ScreenProps<'Cookbook'>): ReactElement {
-  const favourites = useFavourites().items.map(({ id }) => id);
+  const favourites = useFavourites();
   const [query, setQuery] = useState('');
   const [setting, setSetting] = useState<Recipe['setting'] | ''>('');
   const [species, setSpecies] = useState('');
-  const isFavourite = ({ id }: Recipe): boolean => favourites.includes(id);
+  const isFavourite = ({ id }: Recipe): boolean => favourites.items.some((item) => item.id === id);
   const found = findRecipes(query, setting, species);
 
   return (
@@ -30,6 +31,9 @@ export default function Cookbook({ navigation }: ScreenProps<'Cookbook'>): React
       items={[...found.filter(isFavourite), ...found.filter((recipe) => !isFavourite(recipe))]}
       header={
         <>
+          {(favourites.loaded || favourites.problem) && (
+            <LoadState records={favourites} many="favourites" />
+          )}
           <SearchInput
             testID="recipe-search"
             label="Search recipes and ingredients"

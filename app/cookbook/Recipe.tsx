@@ -9,18 +9,17 @@ import { useFavourites } from '@/context/useFavourites';
 import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import { RECIPES } from '@/utils/content/recipes';
-import { speciesById } from '@/utils/content/species';
+import { speciesName } from '@/utils/content/species';
 import { capitalised } from '@/utils/text';
 import type { ScreenProps } from '../routes';
 
 export default function Recipe({ route }: ScreenProps<'Recipe'>): ReactElement | null {
   const { id } = route.params;
   const recipe = RECIPES.find((item) => item.id === id);
-  const { favourites } = useServices().vault;
+  const { favourites } = useServices();
   const favourite = useFavourites().items.some((item) => item.id === id);
   const task = useTask();
-  const toggle = (): void =>
-    task.run(() => (favourite ? favourites.remove(id) : favourites.save({ id })));
+  const toggle = (): void => task.run(() => favourites.mark(id, !favourite));
   if (!recipe) return null;
 
   const { title, setting, minutes, species, ingredients, steps } = recipe;
@@ -31,7 +30,7 @@ export default function Recipe({ route }: ScreenProps<'Recipe'>): ReactElement |
           <Title>{title}</Title>
           <Text size="small">
             {capitalised(setting)} · {minutes} min ·{' '}
-            {species.map((fish) => speciesById(fish).name).join(', ')}
+            {species.map((fish) => speciesName(fish)).join(', ')}
           </Text>
         </View>
         <Button

@@ -84,7 +84,7 @@ export default function SpotDetail({
           testID="spot-detail-edit"
           label="Edit"
           className="flex-1"
-          onPress={() => navigation.navigate('SpotForm', { start: spot })}
+          onPress={() => navigation.navigate('SpotForm', { id })}
         />
         <DeleteSpotButton
           testID="spot-detail-delete"
@@ -95,7 +95,7 @@ export default function SpotDetail({
       </View>
       <NotesCard notes={spot.notes} />
       <Heading>Plans</Heading>
-      <LoadState records={plans} one="plan" many="plans" />
+      <LoadState records={plans} many="plans" />
       {plans.loaded && planned.length === 0 && (
         <Text>None yet. Plans are made in the Calendar.</Text>
       )}
@@ -105,15 +105,15 @@ export default function SpotDetail({
           testID="spot-plan"
           title={dayText(daySpan(plan.date).start)}
           detail={plan.note}
-          onPress={() => navigation.navigate('PlanForm', { start: plan })}
+          onPress={() => navigation.navigate('PlanForm', { id: plan.id })}
         />
       ))}
       <Heading>Catches here ({caught.length})</Heading>
-      <LoadState records={catches} one="catch" many="catches" />
+      <LoadState records={catches} many="catches" />
       <Button
         icon="add"
         label="Add a catch here"
-        onPress={() => navigation.navigate('CatchForm', { start: { spotId: id } })}
+        onPress={() => navigation.navigate('CatchForm', { spotId: id })}
       />
     </>
   );

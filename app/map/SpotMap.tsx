@@ -16,7 +16,7 @@ import { useFormats } from '@/context/useFormats';
 import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import { buzz } from '@/services/feedback';
-import { UserError } from '@/utils/errors';
+import { valueOf } from '@/utils/errors';
 import type { Point } from '@/utils/geography';
 import { WHOLE_WORLD } from '@/utils/map/viewport';
 import { roundTo } from '@/utils/numbers';
@@ -27,7 +27,7 @@ const MOST_IN_STACK = 50;
 
 export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactElement {
   const formats = useFormats();
-  const { locator } = useServices();
+  const { locator, spots: spotService } = useServices();
   const saved = route.params?.show;
   const { map, spots, pins, selected, cardOnTop, stack, select, tap, jumpTo, showAll } =
     useSpotMap(saved);
@@ -38,16 +38,11 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
   useFocusEffect(useCallback(() => locator.watch(), [locator]));
 
   const addAt = ({ lat, lon }: Point): void =>
-    navigation.navigate('SpotForm', { start: { lat: roundTo(lat, 6), lon: roundTo(lon, 6) } });
+    navigation.navigate('SpotForm', { at: { lat: roundTo(lat, 6), lon: roundTo(lon, 6) } });
   async function addHere(): Promise<void> {
-    const fix = await locator.presentFix();
-    if ('error' in fix) throw new UserError(fix.error);
-    const { lat, lon, accuracyM } = fix.value;
-    if (navigation.isFocused())
-      navigation.navigate('SpotForm', {
-        start: { lat, lon, name: momentText(Date.now(), formats) },
-        accuracyM,
-      });
+    const { lat, lon } = valueOf(await locator.presentFix());
+    const spot = await spotService.add({ lat, lon, name: momentText(Date.now(), formats) });
+    navigation.setParams({ show: { ids: [spot.id] } });
   }
 
   const card = selected && (
@@ -55,7 +50,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
       key={selected.id}
       spot={selected}
       onOpen={() => navigation.navigate('SpotDetail', { id: selected.id })}
-      onEdit={() => navigation.navigate('SpotForm', { start: selected })}
+      onEdit={() => navigation.navigate('SpotForm', { id: selected.id })}
       onClose={() => select(null)}
     />
   );
@@ -95,7 +90,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
           top={cardOnTop && card}
           bottom={
             <>
-              <LoadState records={spots} one="spot" many="spots" />
+              <LoadState records={spots} many="spots" />
               {spots.loaded && spots.items.length === 0 && (
                 <View
                   pointerEvents="none"
@@ -136,7 +131,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
           onPress={() =>
             map.view && map.view !== WHOLE_WORLD
               ? addAt(map.view)
-              : navigation.navigate('SpotForm', { start: {} })
+              : navigation.navigate('SpotForm', {})
           }
         />
       </View>

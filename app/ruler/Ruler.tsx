@@ -94,9 +94,7 @@ export default function Ruler({ navigation }: ScreenProps<'Ruler'>): ReactElemen
         kind="main"
         label="Save catch"
         disabled={total === 0}
-        onPress={() =>
-          navigation.navigate('CatchForm', { start: { lengthCm: total, measuredWithRuler: true } })
-        }
+        onPress={() => navigation.navigate('CatchForm', { rulerCm: total })}
       />
     </RulerFrame>
   );

@@ -6,34 +6,29 @@ import { useEntryForm } from '@/components/form/useEntryForm';
 import { PositionFields } from '@/components/spots/PositionFields';
 import { usePreferences } from '@/context/usePreferences';
 import { useServices } from '@/context/useServices';
-import { newId } from '@/services/storage/vault';
 import { choicesOf } from '@/utils/choices';
 import { readSpot, spotText } from '@/utils/forms/spot';
 import type { Point } from '@/utils/geography';
-import { BOTTOM_TYPES } from '@/utils/spots/spot';
+import { BOTTOM_TYPES, type Spot } from '@/utils/spots/spot';
 import type { ScreenProps } from '../routes';
 
 export default function SpotForm({ navigation, route }: ScreenProps<'SpotForm'>): ReactElement {
-  const { start, accuracyM } = route.params;
-  const { vault } = useServices();
+  const { spots } = useServices();
   const { units } = usePreferences();
-  const [id] = useState(() => start.id ?? newId());
+  const [id, setId] = useState(route.params.id);
+  // The spot was on screen a moment ago, so it is in memory.
+  const [start] = useState<Partial<Spot>>(() => (id ? spots.find(id) : route.params.at) ?? {});
   const [exact, setExact] = useState<Partial<Point>>({ lat: start.lat, lon: start.lon });
 
   const { form, entry } = useEntryForm({
     text: spotText(start, units),
     read: (text) => readSpot(text, { ...start, ...exact }, units),
     save: (fields) =>
-      vault.spots.save({
-        ...fields,
-        id,
-        createdAt: start.createdAt ?? Date.now(),
-        updatedAt: Date.now(),
-      }),
-    leave: () => navigation.popTo('Tabs', { screen: 'Map', params: { show: { id } } }),
+      id ? spots.update(id, fields) : spots.add(fields).then((spot) => setId(spot.id)),
+    leave: () =>
+      navigation.popTo('Tabs', { screen: 'Map', params: { show: { ids: id ? [id] : [] } } }),
   });
   const { control } = form;
-  const fromFix = accuracyM !== undefined;
 
   return (
     <FormScreen entry={entry} saveLabel="Save spot" saveID="spot-save">
@@ -43,14 +38,8 @@ export default function SpotForm({ navigation, route }: ScreenProps<'SpotForm'>)
         label="Name"
         testID="spot-name"
         autoFocus={!start.id}
-        selectTextOnFocus={fromFix}
       />
-      <PositionFields
-        form={form}
-        exact={exact}
-        onExact={setExact}
-        fix={fromFix ? { ...start, accuracyM } : undefined}
-      />
+      <PositionFields form={form} exact={exact} onExact={setExact} />
       <MeasureField
         control={control}
         name="depthM"

@@ -1,9 +1,10 @@
-import type { Spot } from '@/utils/spots/spot';
+import type { Point } from '@/utils/geography';
 import { formTitle, Stack } from '../stack';
 import SpotForm from './SpotForm';
 
 export type SpotRoutes = {
-  SpotForm: { start: Partial<Spot>; accuracyM?: number | null };
+  /** `id` edits a spot, and `at` places a new one. */
+  SpotForm: { id?: string; at?: Point };
 };
 
 export const spotScreens = (

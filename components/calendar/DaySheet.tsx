@@ -20,7 +20,7 @@ type Props = {
   place: Point;
   date: CalendarDate;
   plans: Plan[];
-  onPlan: (start: Plan | { date: CalendarDate }) => void;
+  onPlan: (plan: { id: string } | { date: CalendarDate }) => void;
   onClose: () => void;
 };
 
@@ -111,7 +111,7 @@ export function DaySheet({ place, date, plans, onPlan, onClose }: Props): ReactE
       </Text>
       {plans.length > 0 && <Heading>Plans</Heading>}
       {plans.map((plan) => (
-        <PlanRow key={plan.id} plan={plan} onPress={() => onPlan(plan)} />
+        <PlanRow key={plan.id} plan={plan} onPress={() => onPlan({ id: plan.id })} />
       ))}
     </Sheet>
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useFormats } from '@/context/useFormats';
 import { useSpot } from '@/context/useSpot';
+import { useSpots } from '@/context/useSpots';
 import type { Catch } from '@/utils/catches/catch';
 import { sizeText } from '@/utils/catches/statistics';
-import { speciesById } from '@/utils/content/species';
+import { speciesName } from '@/utils/content/species';
 import { momentText } from '@/utils/time';
 import { ListRow } from '../ListRow';
 
@@ -17,12 +18,13 @@ export function CatchRow({
 }): ReactElement {
   const formats = useFormats();
   const { units } = formats;
+  const spots = useSpots();
   const spot = useSpot(fish.spotId);
-  const where = fish.spotId === null ? 'No spot' : (spot?.name ?? '…');
+  const where = spot?.name ?? (fish.spotId === null || spots.loaded ? 'No spot' : '…');
   return (
     <ListRow
       {...row}
-      title={`${speciesById(fish.species).name}, ${sizeText(fish, units)}`}
+      title={`${speciesName(fish.species)}, ${sizeText(fish, units)}`}
       detail={`${momentText(fish.caughtAt, formats)} · ${where}`}
     />
   );

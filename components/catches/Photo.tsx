@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useLoaded } from '@/context/useLoaded';
-import { photoAddress } from '@/services/photos/folder';
+import { useServices } from '@/context/useServices';
 import { Notice } from '../Notice';
 import { palette } from '../theme';
 
@@ -12,10 +12,11 @@ const FRAME = {
   backgroundColor: palette.ink,
 } as const;
 
-export function Photo({ name }: { name: string }): ReactElement {
-  const uri = useLoaded(name, () => photoAddress(name));
+export function Photo({ id }: { id: string }): ReactElement {
+  const { photos } = useServices();
+  const uri = useLoaded(id, () => photos.dataUri(id));
   if (uri === null) return <Notice text="The photo could not be opened." />;
-  // No cache: a copy there would outlive the catch, and an erase.
+  // No cache: a copy there would be readable, and outlive the catch.
   return (
     <Image
       testID="catch-photo"

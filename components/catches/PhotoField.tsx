@@ -1,56 +1,56 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
-import { dropPhoto } from '@/services/catchLog';
-import { choosePhoto, importPhoto, type PhotoSource } from '@/services/photos/importPhoto';
+import type { PhotoSource } from '@/services/photos/picker';
+import type { CatchDraft } from '@/utils/forms/catch';
 import { Button } from '../Button';
 import { Labelled } from '../Field';
 import { Notice } from '../Notice';
 import { Photo } from './Photo';
 
 type Props = {
-  /** An empty name is no photo. */
-  name: string;
-  onChange: (name: string) => void;
-  /** Whether a photo belongs to the stored catch. Any other is removed once it is not wanted. */
-  isSaved: (name: string) => boolean;
+  /** An empty id is no photo. */
+  id: string;
+  onChange: (id: string) => void;
+  /** The form as it stands, to be kept while the camera is open. */
+  draft: () => CatchDraft;
   /** Told while a chosen photo is being copied, when a save would leave it out. */
   onCopying: (copying: boolean) => void;
 };
 
-export function PhotoField({ name, onChange, isSaved, onCopying }: Props): ReactElement {
+export function PhotoField({ id, onChange, draft, onCopying }: Props): ReactElement {
+  const { photos, catchDrafts } = useServices();
   const task = useTask();
-  const draft = useRef({ name: '', open: true, isSaved });
+  const shown = useRef({ id, open: true });
   useEffect(() => {
-    const current = draft.current;
+    const current = shown.current;
     current.open = true;
     return () => {
       current.open = false;
-      if (!current.isSaved(current.name)) void dropPhoto(current.name);
+      if (current.id) void photos.release(current.id);
     };
-  }, []);
+  }, [photos]);
 
   async function replace(next: string): Promise<void> {
-    if (!draft.current.open) return dropPhoto(next);
-    const previous = draft.current.name;
-    draft.current.name = next;
+    if (!shown.current.open) return photos.release(next);
+    const previous = shown.current.id;
+    shown.current.id = next;
     onChange(next);
-    await dropPhoto(previous);
+    if (previous) await photos.release(previous);
   }
   const add = (source: PhotoSource): void =>
-    task.run(async () => {
-      const original = await choosePhoto(source);
-      if (!original) return;
-      onCopying(true);
-      await importPhoto(original)
-        .then(replace)
-        .finally(() => onCopying(false));
-    });
+    task.run(() =>
+      catchDrafts
+        .addPhoto(source, draft(), () => onCopying(true))
+        .then((added) => (added ? replace(added) : undefined))
+        .finally(() => onCopying(false)),
+    );
 
   return (
     <Labelled label="Photo">
       <View className="gap-2">
-        {name !== '' && <Photo name={name} />}
+        {id !== '' && <Photo id={id} />}
         <View className="flex-row flex-wrap gap-2">
           <Button
             testID="catch-camera"
@@ -66,7 +66,7 @@ export function PhotoField({ name, onChange, isSaved, onCopying }: Props): React
             className="grow"
             onPress={() => add('gallery')}
           />
-          {name !== '' && (
+          {id !== '' && (
             <Button
               label="Remove photo"
               className="grow"

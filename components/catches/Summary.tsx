@@ -5,7 +5,7 @@ import { usePreferences } from '@/context/usePreferences';
 import { rankBaits } from '@/utils/catches/baits';
 import type { Catch } from '@/utils/catches/catch';
 import { sizeText, tallyMonths, tallySpecies, type MonthTally } from '@/utils/catches/statistics';
-import { speciesById } from '@/utils/content/species';
+import { speciesName } from '@/utils/content/species';
 import { counted } from '@/utils/text';
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -66,7 +66,7 @@ export function Summary({ catches }: { catches: Catch[] }): ReactElement {
             className="flex-row flex-wrap items-baseline justify-between gap-x-3"
           >
             <Text strong>
-              {speciesById(species).name} × {count}{' '}
+              {speciesName(species)} × {count}{' '}
             </Text>
             <Text size="small">
               {largest.lengthCm || largest.weightKg ? 'largest ' : ''}

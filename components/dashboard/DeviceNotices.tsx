@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useCoreServices } from '@/context/useCoreServices';
 import { useLockState } from '@/context/useLockState';
 import { usePreferences } from '@/context/usePreferences';
+import { useRecords } from '@/context/useRecords';
+import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import { Button } from '../Button';
+import { LoadState } from '../LoadState';
 import { Notice } from '../Notice';
 
 /** What went wrong on the device while the app was opening. */
@@ -11,6 +14,7 @@ export function DeviceNotices(): ReactElement {
   const { preferences, lock } = useCoreServices();
   const { damaged } = usePreferences();
   const { deviceLockLost } = useLockState();
+  const privateValues = useRecords(useServices().privateValues);
   const task = useTask();
   return (
     <>
@@ -31,6 +35,7 @@ export function DeviceNotices(): ReactElement {
       >
         <Button label="Turn app lock off" onPress={() => task.run(() => lock.turn(false))} />
       </Notice>
+      <LoadState records={privateValues} many="remembered places" />
       <Notice alarm text={task.problem} />
     </>
   );

@@ -26,7 +26,9 @@ export function FormScreen({ entry, saveLabel, saveID, waiting, children }: Prop
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(entry.changed && !entry.finished, ({ data }) => setLeaving(data.action));
+  usePreventRemove((entry.changed || entry.saving) && !entry.finished, ({ data }) => {
+    if (!entry.saving) setLeaving(data.action);
+  });
 
   return (
     <View className="flex-1">
@@ -36,7 +38,13 @@ export function FormScreen({ entry, saveLabel, saveID, waiting, children }: Prop
         contentContainerStyle={{ padding: 12, paddingTop: 4 }}
       >
         <Card className="w-full max-w-xl self-center">
-          <View className="gap-3">{children}</View>
+          <View
+            className="gap-3"
+            aria-busy={entry.saving}
+            pointerEvents={entry.saving ? 'none' : 'auto'}
+          >
+            {children}
+          </View>
         </Card>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
@@ -53,7 +61,7 @@ export function FormScreen({ entry, saveLabel, saveID, waiting, children }: Prop
             testID={saveID}
             kind="main"
             label={saveLabel}
-            busy={entry.busy || waiting}
+            busy={entry.saving || waiting}
             disabled={waiting}
             onPress={entry.submit}
           />

@@ -7,11 +7,14 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useTask } from '@/context/useTask';
 import type { FormResult } from '@/utils/forms/fields';
 
 type Options<Text, Value> = {
   text: Text;
+  /** Changes to `text` that were made before the form opened. */
+  typed?: Text;
   read: (text: Text) => FormResult<Value>;
   save: (value: Value) => Promise<unknown>;
   /** Leaves the screen. It runs once the guard against leaving is down. */
@@ -21,7 +24,8 @@ type Options<Text, Value> = {
 export type Entry = {
   changed: boolean;
   finished: boolean;
-  busy: boolean;
+  /** From when the values have passed until they are stored. The form is inert meanwhile. */
+  saving: boolean;
   problem: string | null;
   submit: () => void;
   /** Leaves without saving or asking, as after a delete. */
@@ -31,12 +35,13 @@ export type Entry = {
 /** A form whose rules live in `utils/forms`. It checks on blur and on save, and saves once. */
 export function useEntryForm<Text extends FieldValues, Value>({
   text,
+  typed,
   read,
   save,
   leave,
 }: Options<Text, Value>): { form: UseFormReturn<Text>; entry: Entry } {
   const form = useForm<Text>({
-    defaultValues: text as DefaultValues<Text>,
+    defaultValues: (typed ?? text) as DefaultValues<Text>,
     mode: 'onTouched',
     resolver: (values) => {
       const reading = read(values);
@@ -50,6 +55,8 @@ export function useEntryForm<Text extends FieldValues, Value>({
   });
   const { isDirty } = useFormState({ control: form.control });
   const task = useTask();
+  const [resumed] = useState(typed !== undefined);
+  const [saving, setSaving] = useState(false);
   const [finished, setFinished] = useState(false);
 
   const onFinished = useEffectEvent(leave);
@@ -60,14 +67,17 @@ export function useEntryForm<Text extends FieldValues, Value>({
   async function saveValid(values: Text): Promise<void> {
     const reading = read(values);
     if (finished || !('value' in reading)) return;
-    await save(reading.value);
-    setFinished(true);
+    Keyboard.dismiss();
+    setSaving(true);
+    await save(reading.value)
+      .then(() => setFinished(true))
+      .finally(() => setSaving(false));
   }
 
   const entry: Entry = {
-    changed: isDirty,
+    changed: isDirty || resumed,
     finished,
-    busy: task.busy,
+    saving,
     problem: task.problem,
     submit: () => task.run(form.handleSubmit(saveValid)),
     finish: () => setFinished(true),

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForecast } from '@/context/useForecast';
-import type { Records } from '@/context/useRecords';
+import type { Loaded } from '@/context/useRecords';
 import { useServices } from '@/context/useServices';
 import { useSpot } from '@/context/useSpot';
 import { useSpots } from '@/context/useSpots';
@@ -20,7 +20,7 @@ import { useMapView, type MapView } from './useMapView';
 
 export type SpotMapState = {
   map: MapView;
-  spots: Records<Spot>;
+  spots: Loaded<Spot>;
   pins: Pin[];
   selected: Spot | null;
   /** The card goes where it does not hide its spot. */
@@ -38,8 +38,8 @@ const EDGE = 24;
 const CONTROLS_WIDTH = 60;
 
 /** `saved` names a spot that was just saved, which is selected and, if need be, brought into view. */
-export function useSpotMap(saved: { id: string } | undefined): SpotMapState {
-  const { vault, locator } = useServices();
+export function useSpotMap(saved: { ids: string[] } | undefined): SpotMapState {
+  const { spots: spotService, lastMapView, locator } = useServices();
   const { place } = useForecast();
   const spots = useSpots();
   const [selection, setSelection] = useState<{ id: string; cardOnTop: boolean } | null>(null);
@@ -47,20 +47,19 @@ export function useSpotMap(saved: { id: string } | undefined): SpotMapState {
   const selected = useSpot(selection?.id ?? null);
 
   function opening(size: Size): Viewport | null {
-    const left = vault.privateValues.read('mapView');
+    const left = lastMapView.read();
     if (left) return left;
     if (!spots.loaded && !spots.problem) return null;
     if (spots.items.length > 0) return viewOfAll(spots.items, size);
     const here = locator.get().fix ?? place;
     return here ? { lat: here.lat, lon: here.lon, zoom: SPOT_ZOOM - 1 } : WHOLE_WORLD;
   }
-  const map = useMapView(opening, (view) => vault.privateValues.note('mapView', view));
+  const map = useMapView(opening, (view) => lastMapView.keep(view));
   const { view, size } = map;
   // The first view is "where it was left" too, unless it was only for want of anything better.
   useEffect(() => {
-    if (view && view !== WHOLE_WORLD && !vault.privateValues.read('mapView'))
-      vault.privateValues.note('mapView', view);
-  }, [view, vault]);
+    if (view && view !== WHOLE_WORLD && !lastMapView.read()) lastMapView.keep(view);
+  }, [view, lastMapView]);
 
   function select(spot: Spot | null): void {
     const low = spot && view && size && offsetOf(spot, view).y > size.height / 2 - CARD_HEIGHT;
@@ -81,7 +80,7 @@ export function useSpotMap(saved: { id: string } | undefined): SpotMapState {
   }
 
   const reveal = useEffectEvent((id: string) => {
-    const spot = vault.spots.peek(id);
+    const spot = spotService.find(id);
     if (!spot || !view || !size) return;
     const { x, y } = offsetOf(spot, view);
     const inView =
@@ -93,7 +92,7 @@ export function useSpotMap(saved: { id: string } | undefined): SpotMapState {
   });
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- the route's parameter is an event.
-    if (saved) reveal(saved.id);
+    if (saved) reveal(saved.ids[0]);
   }, [saved]);
 
   return {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useLoaded } from '@/context/useLoaded';
 import { useServices } from '@/context/useServices';
-import { countLinks } from '@/services/storage/spotRemoval';
 import type { Spot } from '@/utils/spots/spot';
 import { counted } from '@/utils/text';
 import { Button } from '../Button';
@@ -14,8 +13,8 @@ function Question({
   onDeleted,
   onNo,
 }: Pick<Props, 'spot' | 'onDeleted'> & { onNo: () => void }): ReactElement | null {
-  const { vault, undo } = useServices();
-  const links = useLoaded(spot.id, () => countLinks(vault, spot.id));
+  const { spots, undo } = useServices();
+  const links = useLoaded(spot.id, () => spots.countLinks([spot.id]));
   if (links === undefined) return null;
   const linked = links
     ? counted(links.catches, 'catch', 'catches') +
@@ -25,12 +24,17 @@ function Question({
     links && links.catches + links.plans === 0
       ? 'No catches are linked to it.'
       : `${linked} will stay, but lose this spot.`;
+  async function remove(): Promise<void> {
+    const removed = await spots.remove([spot.id]);
+    undo.offer({ text: `Deleted “${spot.name}”`, takeBack: () => spots.restore(removed) });
+    onDeleted?.();
+  }
   return (
     <Confirm
       title={`Delete “${spot.name}”?`}
       text={`${effect} You can undo this for 10 seconds.`}
       yes="Delete spot"
-      onYes={() => undo.remove(spot).then(onDeleted)}
+      onYes={remove}
       onNo={onNo}
     />
   );

@@ -53,7 +53,7 @@ export function SpotList({ header, rowID, onPress }: Props): ReactElement {
       header={
         <>
           {header}
-          <LoadState records={spots} one="spot" many="spots" />
+          <LoadState records={spots} many="spots" />
           {sorted.length > 0 && (
             <View className="gap-2">
               <SearchInput

@@ -19,14 +19,17 @@ export class Places extends Store<{ place: Place | null }> {
 
   async restore(): Promise<void> {
     const choice = this.vault.privateValues.read('choice');
-    if (choice?.kind === 'spot') await this.vault.spots.loadOne(choice.id);
+    if (choice?.kind === 'spot') await this.vault.spots.loadOne(choice);
     this.vault.spots.subscribe(this.update);
     this.locator.subscribe(this.update);
     this.update();
   }
 
   async choose(choice: PlaceChoice): Promise<void> {
-    await this.vault.privateValues.write('choice', choice);
+    await this.vault.privateValues.write(
+      'choice',
+      choice.kind === 'spot' ? { ...choice, ...this.vault.spots.bookmark(choice.id) } : choice,
+    );
     this.update();
   }
 
@@ -40,7 +43,7 @@ export class Places extends Store<{ place: Place | null }> {
   private resolve(): Place | null {
     const { privateValues, spots } = this.vault;
     const [choice, manual] = [privateValues.read('choice'), privateValues.read('manualPoint')];
-    const spot = choice?.kind === 'spot' && spots.peek(choice.id);
+    const spot = choice?.kind === 'spot' && spots.find(choice.id);
     if (spot) return { kind: 'spot', name: spot.name, lat: spot.lat, lon: spot.lon };
 
     const { fix, failure } = this.locator.get();

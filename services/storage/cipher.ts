@@ -1,48 +1,38 @@
-import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { fromByteArray, toByteArray } from 'base64-js';
-import { getRandomValues } from 'expo-crypto';
+import { importAes, type Aes } from './aes';
 
-const NONCE_BYTES = 24;
+/** JSON with all but ASCII escaped, so that its bytes become text again with no decoder. */
+export const asciiJson = (value: unknown): string =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 
-/**
- * XChaCha20-Poly1305 over JSON, as base64 of nonce, ciphertext and tag. The label names the row
- * and is authenticated too, so a sealed value cannot be moved to another row.
- */
+/** Seals values with the user's key. The label names a value's place, so it cannot be moved. */
 export class Cipher {
-  private readonly encoder = new TextEncoder();
-  private readonly decoder = new TextDecoder();
+  private constructor(private key: Aes | null) {}
 
-  constructor(private readonly key: Uint8Array) {}
-
-  seal(label: string, value: unknown): string {
-    const nonce = getRandomValues(new Uint8Array(NONCE_BYTES));
-    const body = xchacha20poly1305(this.key, nonce, this.encoder.encode(label)).encrypt(
-      this.encoder.encode(JSON.stringify(value)),
-    );
-    const sealed = new Uint8Array(NONCE_BYTES + body.length);
-    sealed.set(nonce);
-    sealed.set(body, NONCE_BYTES);
-    return fromByteArray(sealed);
+  static async of(key: Uint8Array): Promise<Cipher> {
+    return new Cipher(await importAes(key));
   }
 
-  /** Undefined when the text is damaged, or was sealed with another key or label. */
-  open<T>(label: string, text: string): T | undefined {
-    try {
-      const sealed = toByteArray(text);
-      const cipher = xchacha20poly1305(
-        this.key,
-        sealed.subarray(0, NONCE_BYTES),
-        this.encoder.encode(label),
-      );
-      return JSON.parse(this.decoder.decode(cipher.decrypt(sealed.subarray(NONCE_BYTES))));
-    } catch {
-      return undefined;
-    }
+  get aes(): Aes {
+    if (!this.key) throw new Error('The key has been forgotten.');
+    return this.key;
+  }
+
+  seal(label: string, value: unknown): Promise<string> {
+    return this.aes.sealText(label, asciiJson(value));
+  }
+
+  /**
+   * Undefined when the text is damaged, or was sealed with another key or label. What does open was
+   * written by this app in this format, so it needs no second check against its schema.
+   */
+  open<T>(label: string, sealed: string): Promise<T | undefined> {
+    return this.aes.openText(label, sealed).then(JSON.parse, () => undefined);
   }
 
   forgetKey(): void {
-    this.key.fill(0);
+    this.key = null;
   }
 }
-
-export const rowLabel = (table: string, id: string): string => `${table}/${id}`;

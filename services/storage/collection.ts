@@ -1,145 +1,163 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { errorText } from '@/utils/errors';
-import { clamp } from '@/utils/numbers';
+import { withChanges, type Order } from '@/utils/sorted';
 import { Store } from '../store';
-import { rowLabel, type Cipher } from './cipher';
+import { commit, type Edit } from './commit';
 import type { Database } from './database';
-import { LINKED_TABLES, type Table } from './migrations';
-
-/** A link to a spot lives in a column, where SQLite can clear it. Everything else is sealed. */
-export type Stored = { id: string; spotId?: string | null };
+import { repack, type Change, type Page, type Stored } from './pages';
+import { NEW_HEADER, type Header, type PageTable } from './pageTable';
 
 export type Listing<T> = {
   items: T[];
   loaded: boolean;
-  /** Rows that could not be opened. They stay in the database untouched. */
-  damaged: number;
+  /** Some records could not be read, and the user has yet to dismiss that. They stay on disk. */
+  damaged: boolean;
   problem: string | null;
 };
 
-type Row = [position: number, id: string, sealed: string, spotId?: string | null];
+/** Says where a record was last seen, so that it can be read without the others. */
+export type Bookmark = { id: string; page?: number };
 
-const EMPTY = { items: [], loaded: false, damaged: 0, problem: null };
+type Options<T> = { order?: Order<T>; recordsPerPage?: number };
 
-/** How long one page of decryption may hold the thread. */
-const PAGE_MS = 32;
+const EMPTY = { items: [], loaded: false, damaged: false, problem: null };
 
-/**
- * A table of sealed records, decrypted once and then served from memory. Pages and writes share
- * the database's queue, so a save made during loading can be neither lost nor overwritten.
- */
+/** The most that one bad byte in a page can cost. */
+export const RECORDS_PER_PAGE = 50;
+
+/** The records of one table, decrypted once and then served from memory. */
 export class Collection<T extends Stored> extends Store<Listing<T>> {
-  private readonly records = new Map<string, T>();
+  private header = NEW_HEADER;
+  private pages: (Page<T> | null)[] = [];
+  /** The index of each record's page. */
+  private readonly homes = new Map<string, number>();
   private loading: Promise<void> | null = null;
 
   constructor(
     private readonly database: Database,
-    private readonly cipher: Cipher,
-    readonly table: Table,
-    private readonly order?: (a: T, b: T) => number,
+    private readonly table: PageTable<T>,
+    private readonly options: Options<T> = {},
   ) {
     super(EMPTY);
   }
 
-  /** Never rejects: a failure shows in `problem`, and another call tries again. */
-  readonly load = (): Promise<void> =>
-    (this.loading ??= this.readPages().catch((error: unknown) => {
-      this.loading = null;
-      this.set({ problem: errorText(error) });
-    }));
+  /** Rejects if the records cannot be read just now. Another call tries again. */
+  load(): Promise<void> {
+    return (this.loading ??= this.database
+      .run((sql) => this.readAll(sql))
+      .catch((error: unknown) => {
+        this.loading = null;
+        this.set({ problem: errorText(error) });
+        throw error;
+      }));
+  }
 
-  private async readPages(): Promise<void> {
-    let [after, size, damaged] = [0, 100, 0];
-    for (;;) {
-      const page = await this.select('rowid > ? ORDER BY rowid LIMIT ?', after, size);
-      const started = performance.now();
-      const rows: Row[] = JSON.parse(page);
-      for (const row of rows) if (!this.admit(row)) damaged++;
-      if (rows.length < size) break;
-      after = Math.max(...rows.map(([position]) => position));
-      size = clamp(Math.round((size * PAGE_MS) / (performance.now() - started + 1)), 20, 2 * size);
+  private async readAll(sql: SQLiteDatabase): Promise<void> {
+    const { header, pages } = await this.table.read(sql);
+    this.header = header ?? { ...NEW_HEADER, lost: 1 };
+    this.pages = [];
+    pages.forEach((page, index) => this.place(index, page));
+    const items = ([] as T[]).concat(...pages.map((page) => page?.records ?? []));
+    const { order } = this.options;
+    this.publish(order ? items.sort(order) : items);
+  }
+
+  /** Brings one record into memory, with as few of the others as can be. */
+  async loadOne({ id, page }: Bookmark): Promise<void> {
+    if (page !== undefined) {
+      await this.database.run(async (sql) => {
+        const records = this.get().loaded ? null : await this.table.readRow<T[]>(sql, page + 1);
+        if (records) this.place(page, { records, size: 0 });
+      });
     }
-    this.publish({ loaded: true, damaged, problem: null });
+    if (!this.find(id)) await this.load();
   }
 
-  /** Rows as one JSON text, which crosses from SQLite faster than an object each. */
-  private async select(where: string, ...values: (string | number)[]): Promise<string> {
-    const link = LINKED_TABLES.some((table) => table === this.table) ? ', spot_id' : '';
-    const [{ page }] = await this.database.read((sql) =>
-      sql.getAllAsync<{ page: string }>(
-        `SELECT json_group_array(json_array(position, id, CAST(sealed AS TEXT)${link})) AS page
-         FROM (SELECT rowid AS position, * FROM ${this.table} WHERE ${where})`,
-        ...values,
-      ),
-    );
-    return page;
-  }
-
-  private admit([, id, sealed, spotId]: Row): boolean {
-    const record = this.cipher.open<T>(rowLabel(this.table, id), sealed);
-    if (!record) return false;
-    record.id = id;
-    if (spotId !== undefined) record.spotId = spotId;
-    this.records.set(id, record);
-    return true;
-  }
-
-  private publish(change?: Partial<Listing<T>>): void {
-    const items = [...this.records.values()];
-    this.set({ ...change, items: this.order ? items.sort(this.order) : items });
+  bookmark(id: string): Bookmark {
+    return { id, page: this.homes.get(id) };
   }
 
   /** A record that is in memory. */
-  peek(id: string): T | undefined {
-    return this.records.get(id);
+  find(id: string): T | undefined {
+    return this.pages[this.homes.get(id) ?? -1]?.records.find((record) => record.id === id);
   }
 
-  /** Brings one record into memory without waiting for the rest. */
-  async loadOne(id: string): Promise<void> {
-    const rows: Row[] = JSON.parse(await this.select('id = ?', id));
-    rows.forEach((row) => this.admit(row));
+  /** Whether every record that was ever stored here is accounted for. */
+  get isWhole(): boolean {
+    return this.get().loaded && this.losses === 0;
   }
 
-  async save(record: T): Promise<void> {
-    await this.database.write((sql) => this.writeRow(sql, record));
-    this.remember([record]);
+  save(...records: T[]): Promise<void> {
+    return commit(this.database, [this], () => [this.edit({ put: records })]);
   }
 
-  async remove(id: string): Promise<void> {
-    await this.database.write((sql) => this.deleteRow(sql, id));
-    this.forget(id);
+  remove(...ids: string[]): Promise<void> {
+    return commit(this.database, [this], () => [this.edit({ remove: ids })]);
   }
 
-  // The halves of `save` and `remove`, for a transaction that spans tables.
+  dismissDamage(): Promise<void> {
+    return commit(this.database, [this], () => [this.edit({}, { dismissed: this.losses })]);
+  }
 
-  async writeRow(sql: SQLiteDatabase, { id, spotId, ...fields }: T): Promise<void> {
-    const sealed = this.cipher.seal(rowLabel(this.table, id), fields);
-    // Not INSERT OR REPLACE: that deletes first, which would clear every link to a spot.
-    await sql.runAsync(
-      `INSERT INTO ${this.table} (id, sealed) VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET sealed = excluded.sealed`,
-      id,
-      sealed,
+  /** A change, ready for `commit`. */
+  edit(change: Change<T>, headerChange?: Partial<Header>): Edit {
+    const { table, options } = this;
+    const count = this.pages.length;
+    const changed = repack(
+      this.pages,
+      this.homes,
+      change,
+      options.recordsPerPage ?? RECORDS_PER_PAGE,
     );
-    if (spotId !== undefined)
-      await sql.runAsync(`UPDATE ${this.table} SET spot_id = ? WHERE id = ?`, spotId, id);
-  }
+    const pages = Math.max(count - 1, ...changed.keys()) + 1;
+    const header = { ...this.header, ...headerChange, pages };
 
-  async deleteRow(sql: SQLiteDatabase, id: string): Promise<void> {
-    await sql.runAsync(`DELETE FROM ${this.table} WHERE id = ?`, id);
-  }
-
-  remember(records: T[]): void {
-    records.forEach((record) => this.records.set(record.id, record));
-    if (records.length > 0) this.publish();
-  }
-
-  forget(id: string): void {
-    this.records.delete(id);
-    this.publish();
+    const writes: Edit['writes'] = [...changed].map(
+      ([index, { records }]) =>
+        (sql) =>
+          table[index < count ? 'update' : 'insert'](sql, index + 1, records),
+    );
+    if (headerChange || pages !== this.header.pages)
+      writes.push((sql) => table.update(sql, 0, header));
+    return {
+      writes,
+      rebuild: async (sql) => {
+        await table.setAside(sql);
+        await table.create(sql, { ...this.header, pages: count }, this.pages);
+      },
+      apply: () => this.apply(change, changed, header),
+    };
   }
 
   forgetAll(): void {
-    this.records.clear();
+    this.pages = [];
+    this.homes.clear();
     this.set(EMPTY);
+  }
+
+  private apply(
+    { put = [], remove = [] }: Change<T>,
+    changed: Map<number, Page<T>>,
+    header: Header,
+  ): void {
+    const gone = [...put.map(({ id }) => id), ...remove].flatMap((id) => this.find(id) ?? []);
+    remove.forEach((id) => this.homes.delete(id));
+    changed.forEach((page, index) => this.place(index, page));
+    this.header = header;
+    this.publish(withChanges(this.get().items, gone, put, this.options.order));
+  }
+
+  private place(index: number, page: Page<T> | null): void {
+    this.pages[index] = page;
+    const { homes } = this;
+    page?.records.forEach((record) => homes.set(record.id, index));
+  }
+
+  private get losses(): number {
+    return this.header.lost + this.pages.filter((page) => page === null).length;
+  }
+
+  private publish(items: T[]): void {
+    this.set({ items, loaded: true, damaged: this.losses > this.header.dismissed, problem: null });
   }
 }

@@ -1,11 +1,20 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { MIGRATIONS } from './migrations';
-
-export const DATABASE_NAME = 'fishing.db';
+import { causeOf } from '@/utils/errors';
+import { claimDatabases } from './databaseFiles';
 
 export type Job<T> = (sql: SQLiteDatabase) => Promise<T>;
 
-export class NewerFormat extends Error {}
+export const isDamage = (error: unknown): boolean => causeOf(error) === 'damage';
+
+/** For a `catch`: damage gives the fallback, and any other failure stays one. */
+export const onDamage =
+  <T>(fallback: T) =>
+  (error: unknown): T => {
+    if (isDamage(error)) return fallback;
+    throw error;
+  };
+
+const SETTINGS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL';
 
 /**
  * One connection, used by one job at a time: expo-sqlite's transactions let other queries in, and
@@ -17,53 +26,26 @@ export class Database {
 
   private constructor(private readonly sql: SQLiteDatabase) {}
 
-  static async open(): Promise<Database> {
-    const database = new Database(await openDatabaseAsync(DATABASE_NAME));
+  static async open(name: string): Promise<Database> {
+    await claimDatabases();
+    const sql = await openDatabaseAsync(name);
     try {
-      await database.migrate();
-      return database;
+      if (await sql.execAsync(SETTINGS).catch(onDamage(true))) {
+        // This lets SQLite read on past a table that it cannot make out, or a file cut short.
+        await sql.execAsync(`PRAGMA writable_schema = ON; ${SETTINGS}`);
+      }
+      return new Database(sql);
     } catch (error) {
-      await database.close();
+      await sql.closeAsync();
       throw error;
     }
   }
 
-  private async migrate(): Promise<void> {
-    await this.sql.execAsync(
-      'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA synchronous = FULL',
-    );
-    const [{ user_version: format }] = await this.sql.getAllAsync<{ user_version: number }>(
-      'PRAGMA user_version',
-    );
-    if (format > MIGRATIONS.length) throw new NewerFormat();
-    for (let step = format; step < MIGRATIONS.length; step++) {
-      await this.write((sql) =>
-        sql.execAsync(`${MIGRATIONS[step]} PRAGMA user_version = ${step + 1};`),
-      );
-    }
-  }
-
-  read<T>(job: Job<T>): Promise<T> {
+  run<T>(job: Job<T>): Promise<T> {
     if (this.closed) return Promise.reject(new Error('The database is closed.'));
     const result = this.queue.then(() => job(this.sql));
     this.queue = result.catch(() => undefined);
     return result;
-  }
-
-  /** Runs the job in a transaction. When this resolves, the change is on disk. */
-  write<T>(job: Job<T>): Promise<T> {
-    return this.read(async (sql) => {
-      try {
-        await sql.execAsync('BEGIN IMMEDIATE');
-        const result = await job(sql);
-        await sql.execAsync('COMMIT');
-        return result;
-      } catch (error) {
-        // After some failures, a full disk among them, SQLite has already rolled back.
-        await sql.execAsync('ROLLBACK').catch(() => undefined);
-        throw error;
-      }
-    });
   }
 
   /** Lets queued jobs finish, and refuses any more. */
@@ -72,5 +54,18 @@ export class Database {
     this.closed = true;
     await this.queue;
     await this.sql.closeAsync();
+  }
+}
+
+/** When this resolves, all of the work is on disk. When it rejects, none is. */
+export async function inTransaction(sql: SQLiteDatabase, work: () => Promise<void>): Promise<void> {
+  try {
+    await sql.execAsync('BEGIN IMMEDIATE');
+    await work();
+    await sql.execAsync('COMMIT');
+  } catch (error) {
+    // After some failures, a full disk among them, SQLite has already rolled back.
+    await sql.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
   }
 }

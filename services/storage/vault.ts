@@ -1,97 +1,89 @@
-import { getRandomBytesAsync } from 'expo-crypto';
 import type { Catch } from '@/utils/catches/catch';
 import type { Plan } from '@/utils/plans/plan';
+import type { OnProgress } from '@/utils/progress';
 import type { Spot } from '@/utils/spots/spot';
-import { Cipher, rowLabel } from './cipher';
+import { openFolder } from '../files/folder';
+import { CACHE_NAME, CacheFile } from './cacheFile';
+import type { Cipher } from './cipher';
 import { Collection } from './collection';
-import { Database, DATABASE_NAME } from './database';
-import { removeDatabaseFiles } from './files';
-import { destroyKey, readKey, storeKey } from './keystore';
-import { TABLES } from './migrations';
-import { PrivateValues, type SecretRow } from './privateValues';
+import { commit, type Edit } from './commit';
+import { Database, isDamage } from './database';
+import { removeDatabase } from './databaseFiles';
+import { DataDamaged } from './failures';
+import type { Stored } from './pages';
+import { PageTable, TABLES } from './pageTable';
+import { OLD_PHOTO_FOLDER, PHOTO_FOLDER, PhotoFiles } from './photoFiles';
+import { PrivateValues, type ValueRow } from './privateValues';
+import { checkKey, readStoredKey, unlock, type OpenOptions } from './unlock';
 
-export { randomUUID as newId } from 'expo-crypto';
+const DATABASE_NAME = 'fishing.db';
 
-export class KeyUnreadable extends Error {}
-
-/** Everything that is stored encrypted. */
+/** Everything that is stored encrypted. Views reach it only through the services. */
 export type Vault = {
-  database: Database;
-  cipher: Cipher;
   spots: Collection<Spot>;
   /** Newest first. */
   catches: Collection<Catch>;
   plans: Collection<Plan>;
   /** By recipe id. */
-  favourites: Collection<{ id: string }>;
+  favourites: Collection<Stored>;
   privateValues: PrivateValues;
-  /** Closes the database, and drops the key and every record from memory. */
+  photoFiles: PhotoFiles;
+  cacheFile: CacheFile;
+  /** Makes all of some edits or none, as `commit` does. */
+  commit: (
+    needs: Parameters<typeof commit>[1],
+    plan: () => Edit[],
+    onProgress?: OnProgress,
+  ) => Promise<void>;
+  /** Closes the databases, and drops the key and every record from memory. */
   close: () => Promise<void>;
 };
 
-const SAMPLE_ROWS = TABLES.map(
-  (table) => `SELECT * FROM (SELECT '${table}' AS source, id, sealed FROM ${table} LIMIT 3)`,
-).join(' UNION ALL ');
+async function vaultOf(database: Database, cipher: Cipher): Promise<Vault> {
+  const table = <T extends Stored>(name: keyof typeof TABLES): PageTable<T> =>
+    new PageTable(cipher, TABLES[name]);
+  const values = new Collection<ValueRow>(database, table('values'), { recordsPerPage: 1 });
+  await values.load();
+  if (!values.isWhole) await database.run((sql) => checkKey(sql, cipher));
 
-/** A new key is made only for an empty database: over data, it would bury that data for good. */
-async function unlockRows(database: Database, stored: Promise<Uint8Array | null>): Promise<Cipher> {
-  const sample = await database.read((sql) =>
-    sql.getAllAsync<{ source: string; id: string; sealed: string }>(SAMPLE_ROWS),
-  );
-  const key = await stored;
-  if (sample.length > 0) {
-    const cipher = key && new Cipher(key);
-    if (
-      cipher &&
-      sample.some(({ source, id, sealed }) => cipher.open(rowLabel(source, id), sealed))
-    )
-      return cipher;
-    throw new KeyUnreadable();
-  }
-  const fresh = await getRandomBytesAsync(32);
-  await storeKey(fresh);
-  return new Cipher(fresh);
-}
-
-export async function openVault(): Promise<Vault> {
-  // The keystore and the database are both slow to wake, so they do it side by side.
-  const key = readKey().catch(() => null);
-  const database = await Database.open();
-  try {
-    const cipher = await unlockRows(database, key);
-    const secretRows = new Collection<SecretRow>(database, cipher, 'secrets');
-    await secretRows.load();
-    const { problem } = secretRows.get();
-    if (problem) throw new Error(problem);
-    const privateValues = new PrivateValues(secretRows);
-    if (secretRows.get().items.length + secretRows.get().damaged === 0)
-      await privateValues.write('keyCheck', true);
-
-    const collections = {
-      spots: new Collection<Spot>(database, cipher, 'spots'),
-      catches: new Collection<Catch>(
-        database,
-        cipher,
-        'catches',
-        (a, b) => b.caughtAt - a.caughtAt,
-      ),
-      plans: new Collection<Plan>(database, cipher, 'plans'),
-      favourites: new Collection<{ id: string }>(database, cipher, 'favourites'),
-    };
-    const close = async (): Promise<void> => {
-      await database.close();
+  const collections = {
+    spots: new Collection<Spot>(database, table('spots')),
+    catches: new Collection<Catch>(database, table('catches'), {
+      order: (a, b) => b.caughtAt - a.caughtAt,
+    }),
+    plans: new Collection<Plan>(database, table('plans')),
+    favourites: new Collection<Stored>(database, table('favourites')),
+  };
+  const cacheFile = new CacheFile(cipher);
+  return {
+    ...collections,
+    privateValues: new PrivateValues(values),
+    photoFiles: new PhotoFiles(cipher),
+    cacheFile,
+    commit: (...edits) => commit(database, ...edits),
+    async close() {
+      await Promise.all([database.close(), cacheFile.close()]);
       cipher.forgetKey();
-      [secretRows, ...Object.values(collections)].forEach((collection) => collection.forgetAll());
-    };
-    return { database, cipher, privateValues, ...collections, close };
+      [values, ...Object.values(collections)].forEach((collection) => collection.forgetAll());
+    },
+  };
+}
+
+export async function openVault(options: OpenOptions = {}): Promise<Vault> {
+  // The keystore and the database are both slow to wake, so they do it side by side.
+  const key = readStoredKey();
+  let database: Database | undefined;
+  try {
+    database = await Database.open(DATABASE_NAME);
+    return await vaultOf(database, await database.run((sql) => unlock(sql, key, options)));
   } catch (error) {
-    await database.close();
-    throw error;
+    await database?.close();
+    throw isDamage(error) ? new DataDamaged() : error;
   }
 }
 
-/** The vault must be closed. The key goes first, since without it the rest is noise. */
-export async function destroyVault(): Promise<void> {
-  await destroyKey();
-  await removeDatabaseFiles(DATABASE_NAME);
+/** Deleting needs no room, and makes some. The vault must be closed. */
+export async function destroyVaultFiles(): Promise<void> {
+  for (const name of [CACHE_NAME, DATABASE_NAME]) await removeDatabase(name);
+  for (const name of [PHOTO_FOLDER, OLD_PHOTO_FOLDER]) await openFolder(name).clear();
 }

@@ -1,7 +1,7 @@
+import { randomUUID } from 'expo-crypto';
 import { distanceM, type Point } from '@/utils/geography';
 import { isUsable, weatherCell, type WeatherSnapshot } from '@/utils/weather/snapshot';
-import { rowLabel } from '../storage/cipher';
-import { newId, type Vault } from '../storage/vault';
+import type { CacheFile } from '../storage/cacheFile';
 
 export interface SnapshotCache {
   /** The place's own usable snapshot; else the nearest usable within 25 km; else its own as it is. */
@@ -13,41 +13,44 @@ export interface SnapshotCache {
 const MOST_PLACES = 20;
 const NEARBY_M = 25_000;
 
-/** A counter orders use, because the clock can be set back. */
-const NEXT_USE = '(SELECT coalesce(max(used), 0) + 1 FROM weather)';
+/** `row` is a random id, which gives nothing away. `passing` marks a position that was passed through. */
+type Entry = Point & { row: string; id: string; fetchedAt: number; passing: boolean };
 
-type Cell = Point & { id: string };
+const INDEX = 'index';
 
-/** Rows have random ids, and their cell is sealed apart so that a launch opens one snapshot, not 20. */
+/** An index lists the places, the last used first, so that a launch opens one snapshot and not 20. */
 export class SealedCache implements SnapshotCache {
-  constructor(private readonly vault: Vault) {}
+  private entries: Entry[] | undefined;
 
-  private async cells(): Promise<{ row: string; cell: Cell }[]> {
-    const rows = await this.vault.database.read((sql) =>
-      sql.getAllAsync<{ id: string; sealed_cell: string }>(
-        'SELECT id, sealed_cell FROM weather ORDER BY used DESC',
-      ),
+  constructor(private readonly file: CacheFile) {}
+
+  private async index(): Promise<Entry[]> {
+    const stored = this.entries ?? (await this.file.read<Entry[]>(INDEX));
+    return (this.entries ??= stored ?? []);
+  }
+
+  private store(first: Entry, values: Record<string, WeatherSnapshot> = {}): Promise<void> {
+    const others = (this.entries ?? []).filter(({ id }) => id !== first.id);
+    this.entries = [first, ...others].slice(0, MOST_PLACES);
+    return this.file.write(
+      { ...values, [INDEX]: this.entries },
+      this.entries.map(({ row }) => row),
     );
-    return rows.flatMap(({ id, sealed_cell }) => {
-      const cell = this.vault.cipher.open<Cell>(rowLabel('weather-cell', id), sealed_cell);
-      return cell ? [{ row: id, cell }] : [];
-    });
   }
 
   async find(point: Point, now: number): Promise<WeatherSnapshot | null> {
     const own = weatherCell(point).id;
-    const candidates = (await this.cells())
-      .map(({ row, cell }) => ({ row, distance: cell.id === own ? -1 : distanceM(point, cell) }))
+    const candidates = (await this.index())
+      .map((entry) => ({
+        row: entry.row,
+        distance: entry.id === own ? -1 : distanceM(point, entry),
+      }))
       .filter(({ distance }) => distance <= NEARBY_M)
       .sort((a, b) => a.distance - b.distance);
 
     let unusable: WeatherSnapshot | null = null;
     for (const { row } of candidates) {
-      const [stored] = await this.vault.database.read((sql) =>
-        sql.getAllAsync<{ sealed: string }>('SELECT sealed FROM weather WHERE id = ?', row),
-      );
-      const snapshot =
-        stored && this.vault.cipher.open<WeatherSnapshot>(rowLabel('weather', row), stored.sealed);
+      const snapshot = await this.file.read<WeatherSnapshot>(row);
       if (snapshot && isUsable(snapshot, now)) return snapshot;
       if (snapshot?.id === own) unusable = snapshot;
     }
@@ -55,29 +58,15 @@ export class SealedCache implements SnapshotCache {
   }
 
   async put(snapshot: WeatherSnapshot): Promise<void> {
-    const { cipher, database } = this.vault;
-    const row = (await this.cells()).find(({ cell }) => cell.id === snapshot.id)?.row ?? newId();
-    await database.write(async (sql) => {
-      await sql.runAsync(
-        `INSERT OR REPLACE INTO weather (id, used, sealed_cell, sealed) VALUES (?, ${NEXT_USE}, ?, ?)`,
-        row,
-        cipher.seal(rowLabel('weather-cell', row), weatherCell(snapshot)),
-        cipher.seal(rowLabel('weather', row), snapshot),
-      );
-      await sql.runAsync(
-        'DELETE FROM weather WHERE id NOT IN (SELECT id FROM weather ORDER BY used DESC LIMIT ?)',
-        MOST_PLACES,
-      );
-    });
+    const { id, lat, lon, fetchedAt } = snapshot;
+    const row = (await this.index()).find((entry) => entry.id === id)?.row ?? randomUUID();
+    await this.store({ row, id, lat, lon, fetchedAt, passing: false }, { [row]: snapshot });
   }
 
   async markUsed(snapshot: WeatherSnapshot): Promise<void> {
-    const cells = await this.cells();
-    const rank = cells.findIndex(({ cell }) => cell.id === snapshot.id);
-    if (rank < 1) return;
-    await this.vault.database.write((sql) =>
-      sql.runAsync(`UPDATE weather SET used = ${NEXT_USE} WHERE id = ?`, cells[rank].row),
-    );
+    const entries = await this.index();
+    const rank = entries.findIndex(({ id }) => id === snapshot.id);
+    if (rank > 0) await this.store(entries[rank]);
   }
 }
 

@@ -11,7 +11,13 @@ const MOST_BYTES = 2_000_000;
 type Download = { status: number; body: string | null };
 
 async function download(url: string, signal: AbortSignal): Promise<Download> {
-  const request = { signal, credentials: 'omit', referrerPolicy: 'no-referrer' } as const;
+  // A browser's cache would keep the address, and so the place, unencrypted.
+  const request = {
+    signal,
+    cache: 'no-store',
+    credentials: 'omit',
+    referrerPolicy: 'no-referrer',
+  } as const;
   const { status, headers, body: stream } = await fetch(url, request);
   if (Number(headers.get('content-length')) > MOST_BYTES) return { status, body: null };
 

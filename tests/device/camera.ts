@@ -12,12 +12,23 @@ function cacheFile(folder, content) {
 
 export const requestCameraPermissionsAsync = async () => ({ granted: device.camera.granted });
 
-export async function launchCameraAsync() {
-  await device.camera.whileOpen?.();
+export function takePhoto() {
   return {
     canceled: false,
     assets: [{ uri: cacheFile('ImagePicker', 'pixels GPSLatitude'), width: 4000, height: 3000 }],
   };
+}
+
+export async function launchCameraAsync() {
+  await device.camera.whileOpen?.();
+  return takePhoto();
+}
+
+/** Android hands it over once. */
+export async function getPendingResultAsync() {
+  const { pending } = device.camera;
+  device.camera.pending = null;
+  return pending;
 }
 
 export const launchImageLibraryAsync = launchCameraAsync;

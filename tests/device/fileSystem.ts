@@ -1,6 +1,22 @@
-import { existsSync, mkdirSync, readdirSync, renameSync, rmSync } from 'node:fs';
+// expo-file-system, over real files.
+import {
+  closeSync,
+  existsSync,
+  fstatSync,
+  mkdirSync,
+  openSync,
+  readdirSync,
+  readFileSync,
+  readSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+  writeSync,
+} from 'node:fs';
 import { basename, join } from 'node:path';
-import { onDevice } from './state';
+import { device, onDevice } from './state';
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 class Entry {
   path;
@@ -18,22 +34,67 @@ class Entry {
     return existsSync(this.path);
   }
   delete() {
+    device.beforeFile?.('delete', this.path);
     rmSync(this.path, { recursive: true });
   }
 }
 
+class FileHandle {
+  offset = 0;
+
+  constructor(
+    readonly descriptor,
+    readonly path,
+  ) {}
+  get size() {
+    return fstatSync(this.descriptor).size;
+  }
+  readBytes(length) {
+    const bytes = Buffer.allocUnsafe(Math.max(0, Math.min(length, this.size - this.offset)));
+    this.offset += readSync(this.descriptor, bytes, 0, bytes.length, this.offset);
+    return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+  }
+  writeBytes(bytes) {
+    device.beforeFile?.('write', this.path);
+    if (device.diskFull) throw new Error('write failed: ENOSPC (No space left on device)');
+    this.offset += writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
+  }
+  close() {
+    closeSync(this.descriptor);
+  }
+}
+
 export class File extends Entry {
-  async move(destination) {
-    renameSync(this.path, destination.path);
+  get size() {
+    return this.exists ? statSync(this.path).size : 0;
+  }
+  async bytes() {
+    const bytes = readFileSync(this.path);
+    return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+  }
+  create() {
+    writeFileSync(this.path, '', { flag: 'wx' });
+  }
+  /** On a full disk, Android writes a part and says nothing. */
+  write(bytes) {
+    device.beforeFile?.('write', this.path);
+    writeFileSync(this.path, device.diskFull ? bytes.subarray(0, bytes.length >> 1) : bytes);
+  }
+  /** Neither phone creates the file here. */
+  open(mode) {
+    return new FileHandle(openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+'), this.path);
   }
 }
 
 export class Directory extends Entry {
-  create() {
+  create({ idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error('The directory already exists');
     mkdirSync(this.path, { recursive: true });
   }
   list() {
-    return readdirSync(this.path).map((name) => new File(this, name));
+    return readdirSync(this.path, { withFileTypes: true }).map(
+      (entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name),
+    );
   }
 }
 

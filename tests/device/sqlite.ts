@@ -3,11 +3,13 @@ import { mkdirSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { device, onDevice } from './state';
 
-export const databasePath = () => onDevice('documents', 'SQLite', 'fishing.db');
+export const databasePath = (name = 'fishing.db') => onDevice('documents', 'SQLite', name);
 
 /** Runs a statement behind the app's back. */
-export function rawSql(statement, ...values) {
-  const connection = new Sqlite(databasePath());
+export const rawSql = (statement, ...values) => rawSqlIn('fishing.db', statement, ...values);
+
+export function rawSqlIn(name, statement, ...values) {
+  const connection = new Sqlite(databasePath(name));
   try {
     const prepared = connection.prepare(statement);
     return prepared.reader ? prepared.all(...values) : prepared.run(...values);
@@ -18,6 +20,7 @@ export function rawSql(statement, ...values) {
 
 /** Lets the database grow no further, so that SQLite itself reports a full disk. */
 export function fillDisk(full = true) {
+  device.diskFull = full;
   for (const connection of device.connections.filter(({ open }) => open)) {
     connection.pragma(`max_page_count = ${full ? 1 : 1_000_000}`);
   }
@@ -27,12 +30,13 @@ export async function openDatabaseAsync(name) {
   mkdirSync(onDevice('documents', 'SQLite'), { recursive: true });
   const connection = new Sqlite(onDevice('documents', 'SQLite', name));
   // As in expo-sqlite's build.
-  connection.pragma('foreign_keys = OFF');
+  connection.unsafeMode().pragma('foreign_keys = OFF');
   device.connections.push(connection);
   const call =
     (work) =>
     async (statement, ...values) => {
       await device.beforeSql?.(statement);
+      if (device.diskFull) connection.pragma('max_page_count = 1');
       return work(statement, values);
     };
   return {

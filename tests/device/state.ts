@@ -7,6 +7,9 @@ const fresh = () => ({
   /** Open SQLite connections, and a hook that sees each statement first. */
   connections: [],
   beforeSql: null,
+  /** The same for each file that is written or deleted. */
+  beforeFile: null,
+  diskFull: false,
   keystore: { reads: 0, failures: 0, deleteFails: false },
   location: {
     enabled: true,
@@ -17,7 +20,7 @@ const fresh = () => ({
     watchers: new Set(),
   },
   lock: { level: 1, answer: { success: true }, prompts: 0 },
-  camera: { granted: true, whileOpen: null, whileEncoding: null },
+  camera: { granted: true, whileOpen: null, whileEncoding: null, pending: null },
   network: { online: true, listeners: new Set() },
   locale: { regionCode: 'GB', uses24hourClock: true, firstWeekday: 2 },
   hiddenInSwitcher: false,

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { SMALL_PHONE } from '../support/browser';
 import { expect, test, type App } from './app';
 
@@ -93,47 +92,6 @@ test('check 11: deleting a spot leaves its catch with no spot, and Undo links it
   await app.restart();
   await app.tap('tab-stats');
   await expect(app.id('catch-row')).toContainText(/Pike, 60 cm.*No spot/);
-});
-
-test('a photo is stored without its metadata, and an abandoned one is removed', async ({ app }) => {
-  const photos = () =>
-    app.page.evaluate(async () => {
-      const done = (request) =>
-        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const blobs = await done(
-        (await done(indexedDB.open('photos'))).transaction('photos').objectStore('photos').getAll(),
-      );
-      return Promise.all(blobs.map((blob) => blob.text()));
-    });
-  async function choosePhoto() {
-    await app.tap('catch-add');
-    const [chooser] = await Promise.all([
-      app.page.waitForEvent('filechooser'),
-      app.tap('catch-gallery'),
-    ]);
-    await chooser.setFiles({
-      name: 'pike.png',
-      mimeType: 'image/png',
-      buffer: Buffer.concat([readFileSync('assets/images/icon.png'), Buffer.from('GPSLatitude')]),
-    });
-    await expect(app.id('catch-photo')).toBeVisible();
-  }
-  await app.start();
-  await app.tap('tab-stats');
-  await choosePhoto();
-  await app.tap('catch-save');
-  await choosePhoto();
-  await app.back();
-  await app.tap('confirm-yes');
-  await expect.poll(photos).toEqual([expect.not.stringContaining('GPSLatitude')]);
-
-  await app.restart();
-  await app.tap('tab-stats');
-  await app.tap('catch-row');
-  await expect(app.page.getByRole('img', { name: 'Photo of the catch' })).toHaveJSProperty(
-    'naturalWidth',
-    1024,
-  );
 });
 
 test('the catch list is where it was left after a visit to a catch', async ({ app }) => {

@@ -72,7 +72,9 @@ test('the request carries the two rounded coordinates and nothing else', async (
   expect(app.server.requests.map(({ method, url }) => `${method} ${url}`)).toEqual([
     'GET /forecast?latitude=52.52&longitude=13.42',
   ]);
-  const theBrowsersOwn = /^(host|connection|user-agent|accept(-encoding|-language)?|sec-.*)$/;
+  // It adds the last two to a request that it must not cache.
+  const theBrowsersOwn =
+    /^(host|connection|user-agent|accept(-encoding|-language)?|sec-.*|pragma|cache-control)$/;
   expect(
     Object.keys(app.server.requests[0].headers).filter((name) => !theBrowsersOwn.test(name)),
   ).toEqual([]);

@@ -48,6 +48,6 @@ test('killed in the middle of writing, 100 times over, it has every save that it
   await spots.load();
   expect(torn).toBeGreaterThan(0);
   expect(spots.get().damaged).toBe(0);
-  expect(saved.filter((id) => spots.peek(id)?.notes !== id.repeat(1000))).toEqual([]);
+  expect(saved.filter((id) => spots.find(id)?.notes !== id.repeat(1000))).toEqual([]);
   expect(rawSql('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
 }, 300_000);

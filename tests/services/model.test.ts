@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { removeSpot, restoreSpot } from '@/services/storage/spotRemoval';
+import { Spots } from '@/services/records/spots';
 import { openVault } from '@/services/storage/vault';
 import { aCatch, aPlan, aSpot } from '../support/records';
 
@@ -47,17 +47,17 @@ test('1,000 random saves, edits, deletes, undos and restarts agree with a plain 
           .filter(({ spotId }) => spotId === id)
           .map((record) => [name, record.id]),
       );
-      undos.push({ links, removed: await removeSpot(vault, model.spots.get(id)) });
+      undos.push({ links, removed: await new Spots(vault).remove([id]) });
       linked()
         .filter(({ spotId }) => spotId === id)
         .forEach((record) => (record.spotId = null));
       model.spots.delete(id);
     } else if (action === 'undo' && undos.length > 0) {
       const { links, removed } = undos.pop();
-      await restoreSpot(vault, removed);
-      model.spots.set(removed.spot.id, removed.spot);
+      await new Spots(vault).restore(removed);
+      model.spots.set(removed.spots[0].id, removed.spots[0]);
       for (const record of links.map(([name, key]) => model[name].get(key)).filter(Boolean))
-        record.spotId ??= removed.spot.id;
+        record.spotId ??= removed.spots[0].id;
       undone++;
     } else if (action === 'restart') {
       await vault.close();

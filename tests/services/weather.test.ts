@@ -4,7 +4,7 @@ import { endpointSource } from '@/services/weather/endpoint';
 import { Forecaster } from '@/services/weather/forecaster';
 import { sampleSource } from '@/services/weather/sample';
 import { HOUR, MINUTE } from '@/utils/time';
-import { fillDisk, rawSql } from '../device/sqlite';
+import { fillDisk, rawSqlIn } from '../device/sqlite';
 import { aSnapshot } from '../support/records';
 import { hasReference, reference } from '../support/reference';
 import { weatherReply } from '../support/replies';
@@ -18,7 +18,7 @@ let server, source, cache, forecaster;
 beforeEach(async () => {
   server = await startLoopback();
   source = endpointSource(`${server.url}/forecast?latitude={lat}&longitude={lon}`, 2000);
-  cache = new SealedCache(await openVault());
+  cache = new SealedCache((await openVault()).cacheFile);
   forecaster = new Forecaster(source, cache);
 });
 afterEach(() => server.close());
@@ -166,7 +166,7 @@ test('the cache keeps the 20 places used last', async () => {
   await cache.put(at(7));
   await cache.markUsed(at(0));
   await cache.put(at(20));
-  expect(rawSql('SELECT id FROM weather')).toHaveLength(20);
+  expect(rawSqlIn('weather.db', "SELECT id FROM cache WHERE id != 'index'")).toHaveLength(20);
   expect(
     await Promise.all([0, 1, 2, 20].map(async (lat) => !!(await cache.find({ lat, lon: 0 }, now)))),
   ).toEqual([true, false, true, true]);

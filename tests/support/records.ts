@@ -26,6 +26,8 @@ export const aCatch = (fields = {}) => ({
   bait: null,
   notes: null,
   measuredWithRuler: false,
+  otherName: null,
+  conditions: null,
   updatedAt: 1,
   ...fields,
 });

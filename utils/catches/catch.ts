@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { between, Id, LIMITS, orNull, textUpTo, Time } from '../schema';
+import { ConditionsSchema } from './conditions';
 
 export const LENGTH_CM = { min: 1, max: 300 };
 export const WEIGHT_KG = { min: 0.001, max: 1000 };
@@ -8,6 +9,8 @@ export const CatchSchema = v.object({
   id: Id,
   /** Any id, since a catch outlives its species' row in the bundled table. */
   species: Id,
+  /** The user's own name for a fish that the table lacks. */
+  otherName: orNull(textUpTo(LIMITS.name)),
   lengthCm: orNull(between(LENGTH_CM.min, LENGTH_CM.max)),
   weightKg: orNull(between(WEIGHT_KG.min, WEIGHT_KG.max)),
   /** The id of an encrypted photo. It is never a path. */
@@ -17,6 +20,7 @@ export const CatchSchema = v.object({
   bait: orNull(textUpTo(LIMITS.bait)),
   notes: orNull(textUpTo(LIMITS.notes)),
   measuredWithRuler: v.optional(v.boolean(), false),
+  conditions: v.nullish(ConditionsSchema, null),
   updatedAt: Time,
 });
 

@@ -4,11 +4,17 @@ import { MINUTE } from '../time';
 import { amountText, type Units } from '../units';
 import { gather, readMeasure, readText, type FormResult, type Range } from './fields';
 
-export type CatchFields = Omit<Catch, 'id' | 'measuredWithRuler' | 'updatedAt'>;
+export type CatchFields = Omit<
+  Catch,
+  'id' | 'measuredWithRuler' | 'updatedAt' | 'otherName' | 'conditions'
+>;
 /** `caughtAt` is NaN while the browser's date field is only partly filled in. */
 export type CatchText = Record<Exclude<keyof CatchFields, 'caughtAt'>, string> & {
   caughtAt: number;
 };
+
+/** A catch form as it stood. `id` names the catch that was being edited. */
+export type CatchDraft = { id?: string; rulerCm?: number; text: CatchText };
 
 const LENGTH: Range = { label: 'Length', quantity: 'length', ...LENGTH_CM };
 const WEIGHT: Range = { label: 'Weight', quantity: 'weight', ...WEIGHT_KG };

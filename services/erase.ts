@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { errorText, UserError } from '@/utils/errors';
+import { sweepTemporary } from './files/temporary';
+import type { Preferences } from './preferences';
+import { destroyKey } from './storage/keystore';
+import { destroyVaultFiles } from './storage/vault';
+
+/** Set during an erase, so that an interrupted one finishes at the next start. */
+const FLAG = 'erasing';
+
+export const wasErasing = async (): Promise<boolean> =>
+  (await AsyncStorage.getItem(FLAG)) === 'true';
+
+/** On a full disk the flag cannot be written, and the erase goes ahead all the same. */
+export const noteErasing = (): Promise<void> =>
+  AsyncStorage.setItem(FLAG, 'true').catch(() => undefined);
+
+/** The databases must be closed. Files go first, which makes room for the steps that write. */
+export async function eraseEverything(preferences: Preferences): Promise<void> {
+  try {
+    await destroyVaultFiles();
+    await noteErasing();
+    sweepTemporary();
+    await destroyKey();
+    await preferences.erase();
+    await AsyncStorage.removeItem(FLAG);
+  } catch (error) {
+    throw new UserError(`An erase did not finish, and Retry will complete it. ${errorText(error)}`);
+  }
+}

@@ -1,0 +1,52 @@
+import type { CatchDraft } from '@/utils/forms/catch';
+import type { PrivateValues } from '../storage/privateValues';
+import type { Photos } from './photos';
+import { choosePhoto, pendingPhoto, type PhotoSource } from './picker';
+
+/** Keeps the catch form, encrypted, while the camera is open, since Android may end the app then. */
+export class CatchDrafts {
+  /** The form that the last run of the app was ended in, until it is closed again. */
+  recovered: CatchDraft | null = null;
+
+  constructor(
+    private readonly values: PrivateValues,
+    private readonly photos: Photos,
+  ) {}
+
+  /** Lets the user take or choose a photo, and gives its id. Null if they back out. */
+  async addPhoto(
+    source: PhotoSource,
+    draft: CatchDraft,
+    onChosen: () => void,
+  ): Promise<string | null> {
+    // A draft that cannot be written is no reason to keep the camera shut.
+    await this.values.write('catchDraft', draft).catch(() => undefined);
+    try {
+      const original = await choosePhoto(source);
+      if (!original) return null;
+      onChosen();
+      return await this.photos.add(original);
+    } finally {
+      this.values.note('catchDraft', null);
+    }
+  }
+
+  /** At launch. The typed text comes back even if the photo does not. */
+  async recover(): Promise<void> {
+    const draft = this.values.read('catchDraft');
+    if (!draft) return;
+    const taken = await pendingPhoto()
+      .then((original) => original && this.photos.add(original))
+      .catch(() => undefined);
+    const photoUri = taken ?? draft.text.photoUri;
+    this.photos.spare([photoUri]);
+    this.recovered = { ...draft, text: { ...draft.text, photoUri } };
+    this.values.note('catchDraft', this.recovered);
+  }
+
+  /** The recovered form has been saved or discarded. */
+  forget(): void {
+    this.recovered = null;
+    this.values.note('catchDraft', null);
+  }
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import * as v from 'valibot';
+import type { Collection } from '../storage/collection';
+import type { Vault } from '../storage/vault';
+import { withLiveSpot } from './links';
+import { Records, updating } from './records';
+
+type Linked = { id: string; spotId: string | null; updatedAt: number };
+
+/** The writes that catches and plans share. `New` is what it takes to make one. */
+export class LinkedRecords<T extends Linked, New> extends Records<T> {
+  constructor(
+    protected readonly vault: Vault,
+    collection: Collection<T>,
+    private readonly schema: v.GenericSchema<unknown, T>,
+  ) {
+    super(collection);
+  }
+
+  async add(fields: New): Promise<T> {
+    return (await this.addMany([fields]))[0];
+  }
+
+  /** Saves all of them, or none. */
+  async addMany(list: New[]): Promise<T[]> {
+    const { vault, collection } = this;
+    let put = list.map((fields) =>
+      v.parse(this.schema, { ...fields, id: randomUUID(), updatedAt: Date.now() }),
+    );
+    await vault.commit([collection, vault.spots], () => {
+      put = put.map((record) => withLiveSpot(vault, record));
+      return [collection.edit({ put })];
+    });
+    return put;
+  }
+
+  update(id: string, changes: Partial<T>): Promise<void> {
+    const { vault, collection } = this;
+    return vault.commit([collection, vault.spots], () =>
+      updating(collection, id, withLiveSpot(vault, changes)),
+    );
+  }
+
+  remove(id: string): Promise<void> {
+    return this.collection.remove(id);
+  }
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from 'expo-crypto';
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { Cipher } from './cipher';
+import { onDamage } from './database';
+import type { Page, Stored } from './pages';
+import { salvageRows, type Numbered } from './salvage';
+
+export const FORMAT = 2;
+
+export const TABLES = {
+  spots: 'spot_pages',
+  catches: 'catch_pages',
+  plans: 'plan_pages',
+  favourites: 'favourite_pages',
+  values: 'value_pages',
+} as const;
+
+export type TableName = (typeof TABLES)[keyof typeof TABLES];
+
+/** Row 0. It counts the pages, so that one that has vanished is missed. */
+export type Header = {
+  format: number;
+  pages: number;
+  /** Losses that left no gap among the pages. */
+  lost: number;
+  /** How many losses there were when the user last dismissed the notice. */
+  dismissed: number;
+};
+
+export const NEW_HEADER: Header = { format: FORMAT, pages: 0, lost: 0, dismissed: 0 };
+
+/** The page at index n is row n + 1, and is null if it is damaged. */
+export type Contents<T> = { header: Header | undefined; pages: (Page<T> | null)[] };
+
+type Row = Numbered & { sealed: string };
+
+/** Decrypted side by side. More at once would hold the thread for longer. */
+const BATCH = 12;
+
+/** A table of sealed pages: how it is read, as far as SQLite can, and written. */
+export class PageTable<T extends Stored> {
+  /** Columns are taken by position, so that damage to their names hides nothing. */
+  private readonly select: string;
+
+  constructor(
+    private readonly cipher: Cipher,
+    readonly name: TableName,
+  ) {
+    this.select = `WITH page (number, id, content) AS (SELECT rowid, * FROM ${name})
+      SELECT number, CAST(content AS TEXT) AS sealed FROM page`;
+  }
+
+  async read(sql: SQLiteDatabase): Promise<Contents<T>> {
+    const opened = new Map<number, Page<T>>();
+    let header: Header | undefined;
+    const open = async (rows: Row[]): Promise<void> => {
+      for (let i = 0; i < rows.length; i += BATCH) {
+        await Promise.all(
+          rows.slice(i, i + BATCH).map(async ({ number, sealed }) => {
+            const value = await this.cipher.open<unknown>(this.label(number), sealed);
+            if (!value) return;
+            if (number === 0) header = value as Header;
+            else opened.set(number, { records: value as T[], size: 0.75 * sealed.length });
+          }),
+        );
+      }
+    };
+
+    await open(await sql.getAllAsync<Row>(this.select).catch(onDamage([])));
+    if (opened.size !== header?.pages)
+      await open(await salvageRows(sql, this.select, header?.pages ?? 0, (n) => opened.has(n)));
+    const length = Math.max(header?.pages ?? 0, ...opened.keys());
+    return { header, pages: Array.from({ length }, (_, i) => opened.get(i + 1) ?? null) };
+  }
+
+  /** One row's value, if it can be read. */
+  async readRow<Value extends Header | T[]>(
+    sql: SQLiteDatabase,
+    number: number,
+  ): Promise<Value | undefined> {
+    const [row] = await sql
+      .getAllAsync<Row>(`${this.select} WHERE number = ?`, number)
+      .catch(onDamage([]));
+    return row && this.cipher.open<Value>(this.label(number), row.sealed);
+  }
+
+  async insert(sql: SQLiteDatabase, number: number, value: Header | T[]): Promise<void> {
+    const sealed = await this.cipher.seal(this.label(number), value);
+    await sql.runAsync(`INSERT INTO ${this.name} (id, sealed) VALUES (?, ?)`, number, sealed);
+  }
+
+  /** Not an upsert: in a damaged table that would leave the old row beside the new. */
+  async update(sql: SQLiteDatabase, number: number, value: Header | T[]): Promise<void> {
+    const sealed = await this.cipher.seal(this.label(number), value);
+    const { changes } = await sql.runAsync(
+      `UPDATE ${this.name} SET sealed = ? WHERE id = ?`,
+      sealed,
+      number,
+    );
+    if (changes !== 1) throw new Error(`${this.name} is corrupt.`);
+  }
+
+  async create(sql: SQLiteDatabase, header: Header, pages: (Page<T> | null)[]): Promise<void> {
+    await sql.execAsync(`CREATE TABLE ${this.name} (id INTEGER PRIMARY KEY, sealed TEXT NOT NULL)`);
+    await this.insert(sql, 0, header);
+    for (const [index, page] of pages.entries())
+      if (page) await this.insert(sql, index + 1, page.records);
+  }
+
+  /** Keeps a damaged table as it is, under another name. */
+  setAside(sql: SQLiteDatabase): Promise<void> {
+    const aside = `damaged_${randomUUID().slice(0, 8)}`;
+    return sql.execAsync(`ALTER TABLE ${this.name} RENAME TO ${aside}`);
+  }
+
+  private label(number: number): string {
+    return `${this.name}/${number}`;
+  }
+}

@@ -1,0 +1,3 @@
+export type Progress = { done: number; total: number };
+
+export type OnProgress = (progress: Progress) => void;
