@@ -31,6 +31,12 @@ type ClockFormat = Pick<Formats, 'hour12'>;
 export const clockText = (time: number, { hour12 }: ClockFormat): string =>
   format(time, hour12 ? 'h:mm\u00a0a' : 'HH:mm');
 
+/** For a chart's axis: "06" or "6am". Where the zone is off the whole hour, "06:30" or "6:30am". */
+export function hourLabel(time: number, { hour12 }: ClockFormat): string {
+  const minutes = new Date(time).getMinutes() === 0 ? '' : ':mm';
+  return format(time, hour12 ? `h${minutes}aaa` : `HH${minutes}`);
+}
+
 /** Sky times carry seconds, so they are rounded to the minute, though never into the next day. */
 export function skyClockText(time: number, formats: ClockFormat): string {
   const rounded = time + MINUTE / 2;
@@ -44,6 +50,18 @@ export const momentText = (time: number, formats: ClockFormat): string =>
 
 export const spanText = ({ start, end }: Span, formats: ClockFormat): string =>
   `${skyClockText(start, formats)}–${skyClockText(end, formats)}`;
+
+/** A span as part of the day of `within`. An end on another day names it: "Mon 23:06–01:06". */
+export function daySpanText(span: Span, within: number, formats: ClockFormat): string {
+  const otherDay = (time: number): string => (isSameDay(time, within) ? '' : format(time, 'EEE'));
+  return `${otherDay(span.start)} ${spanText(span, formats)} ${otherDay(span.end - 1)}`.trim();
+}
+
+/** Whether the device's clock is foreign to a place: its mean solar noon is over 3 h from 12:00. */
+export function isForeignClock(lon: number, time: number): boolean {
+  const lag = (-lon / 15) * HOUR - new Date(time).getTimezoneOffset() * MINUTE;
+  return Math.abs(lag - DAY * Math.round(lag / DAY)) > 3 * HOUR;
+}
 
 export function relativeDayText(time: number, now: number): string {
   const days = differenceInCalendarDays(time, now);

@@ -1,7 +1,8 @@
+import type { Formats } from './formats';
 import { roundTo } from './numbers';
 
 export type Units = 'metric' | 'imperial';
-export type Quantity = 'depth' | 'length' | 'weight' | 'temperature' | 'distance';
+export type Quantity = 'depth' | 'length' | 'weight' | 'temperature' | 'distance' | 'wind' | 'rain';
 
 /** shown = stored × factor + offset. Storage is always metric. */
 type Scale = { symbol: string; decimals: number; factor?: number; offset?: number };
@@ -27,6 +28,14 @@ const SCALES: Record<Quantity, Record<Units, Scale>> = {
     metric: { symbol: 'km', decimals: 1, factor: 0.001 },
     imperial: { symbol: 'mi', decimals: 1, factor: 1 / 1609.344 },
   },
+  wind: {
+    metric: { symbol: 'm/s', decimals: 1 },
+    imperial: { symbol: 'mph', decimals: 0, factor: 3600 / 1609.344 },
+  },
+  rain: {
+    metric: { symbol: 'mm', decimals: 1 },
+    imperial: { symbol: 'in', decimals: 2, factor: 1 / 25.4 },
+  },
 };
 
 export const unitSymbol = (quantity: Quantity, units: Units): string =>
@@ -48,8 +57,64 @@ export const amountText = (stored: number | null, quantity: Quantity, units: Uni
     ? ''
     : String(roundTo(toShown(stored, quantity, units), SCALES[quantity][units].decimals));
 
-export const measureText = (stored: number, quantity: Quantity, units: Units): string =>
-  `${amountText(stored, quantity, units)} ${unitSymbol(quantity, units)}`;
+/** A weight as whole pounds, and ounces to one decimal. No fish weighs nothing. */
+export function poundsAndOunces(kg: number): { lb: number; oz: number } {
+  const tenths = Math.max(1, roundTo(160 * toShown(kg, 'weight', 'imperial'), 0));
+  return { lb: Math.floor(tenths / 160), oz: (tenths % 160) / 10 };
+}
+
+/** The number with its unit. An imperial weight is in pounds and ounces. */
+export function measureText(stored: number, quantity: Quantity, units: Units): string {
+  if (quantity !== 'weight' || units === 'metric')
+    return `${amountText(stored, quantity, units)} ${unitSymbol(quantity, units)}`;
+  const { lb, oz } = poundsAndOunces(stored);
+  return [lb && `${lb} lb`, oz && `${oz} oz`].filter(Boolean).join(' ');
+}
+
+const fixed = (value: number, decimals: number): string =>
+  roundTo(value, decimals).toFixed(decimals);
+
+/** "4.0" or "9", for a column whose heading has `unitSymbol('wind', units)`. */
+export const windAmount = (speedMs: number, units: Units): string =>
+  fixed(toShown(speedMs, 'wind', units), SCALES.wind[units].decimals);
+
+export const windSpeedText = (speedMs: number, units: Units): string =>
+  `${windAmount(speedMs, units)} ${unitSymbol('wind', units)}`;
+
+/** A drizzle too slight for the last digit is "<0.01", never "0". */
+export function rainAmount(mm: number, units: Units): string {
+  const amount = amountText(mm, 'rain', units);
+  return mm > 0 && amount === '0' ? `<${1 / 10 ** SCALES.rain[units].decimals}` : amount;
+}
+
+export const rainText = (mm: number, units: Units): string =>
+  `${rainAmount(mm, units)} ${unitSymbol('rain', units)}`;
+
+type PressureFormat = Pick<Formats, 'inHg'>;
+
+/** The conventional inch of mercury (NIST SP 811). */
+const HPA_PER_INHG = 33.86389;
+
+export const pressureSymbol = ({ inHg }: PressureFormat): string => (inHg ? 'inHg' : 'hPa');
+
+export const toShownPressure = (hpa: number, { inHg }: PressureFormat): number =>
+  inHg ? hpa / HPA_PER_INHG : hpa;
+
+/** "1013.2" or "29.92". It serves for the size of a change too. */
+export const pressureAmount = (hpa: number, formats: PressureFormat): string =>
+  fixed(toShownPressure(hpa, formats), formats.inHg ? 2 : 1);
+
+export const pressureText = (hpa: number, formats: PressureFormat): string =>
+  `${pressureAmount(hpa, formats)} ${pressureSymbol(formats)}`;
+
+/** "+1.2" or "−0.04". A change too small to show has no sign. */
+export function pressureChangeAmount(hpa: number, formats: PressureFormat): string {
+  const size = pressureAmount(Math.abs(hpa), formats);
+  return Number(size) === 0 ? size : `${hpa > 0 ? '+' : '−'}${size}`;
+}
+
+export const pressureChangeText = (hpa: number, formats: PressureFormat): string =>
+  `${pressureChangeAmount(hpa, formats)} ${pressureSymbol(formats)}`;
 
 /** Metres or feet up close, kilometres or miles beyond, with no false precision. */
 export function distanceText(metres: number, units: Units): string {

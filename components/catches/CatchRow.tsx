@@ -3,8 +3,7 @@ import { useFormats } from '@/context/useFormats';
 import { useSpot } from '@/context/useSpot';
 import { useSpots } from '@/context/useSpots';
 import type { Catch } from '@/utils/catches/catch';
-import { sizeText } from '@/utils/catches/statistics';
-import { speciesName } from '@/utils/content/species';
+import { catchName, sizeText } from '@/utils/catches/words';
 import { momentText } from '@/utils/time';
 import { ListRow } from '../ListRow';
 
@@ -24,7 +23,7 @@ export function CatchRow({
   return (
     <ListRow
       {...row}
-      title={`${speciesName(fish.species)}, ${sizeText(fish, units)}`}
+      title={`${catchName(fish)}, ${sizeText(fish, units)}`}
       detail={`${momentText(fish.caughtAt, formats)} · ${where}`}
     />
   );

@@ -5,6 +5,9 @@ import { ConditionsSchema } from './conditions';
 export const LENGTH_CM = { min: 1, max: 300 };
 export const WEIGHT_KG = { min: 0.001, max: 1000 };
 
+/** The species of a fish that the user has named. */
+export const OTHER = 'other';
+
 export const CatchSchema = v.object({
   id: Id,
   /** Any id, since a catch outlives its species' row in the bundled table. */

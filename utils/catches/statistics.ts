@@ -2,7 +2,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { DAY } from '../time';
-import { measureText, type Units } from '../units';
 import type { Catch } from './catch';
 
 export type SpeciesTally = { species: string; count: number; largest: Catch };
@@ -69,12 +68,4 @@ export function tallyMonths(catches: Catch[]): MonthTally[] {
     while (next < catches.length && catches[next].caughtAt >= start) next++;
     return { start, count: next - first };
   }).reverse();
-}
-
-export function sizeText({ lengthCm, weightKg }: Catch, units: Units): string {
-  const sizes = [
-    lengthCm && measureText(lengthCm, 'length', units),
-    weightKg && measureText(weightKg, 'weight', units),
-  ];
-  return sizes.filter(Boolean).join(', ') || 'not measured';
 }
