@@ -9,8 +9,9 @@ type Props = {
   detail?: string;
   aside?: string | null;
   icon?: IconName;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   onPress: () => void;
-
   testID?: string;
 };
 
@@ -20,15 +21,20 @@ export function ListRow({
   detail,
   aside,
   icon,
-
+  checked,
   ...pressable
 }: Props): ReactElement {
+  const opens = checked === undefined;
   return (
     <Tappable
-      role="button"
-      className="min-h-12 flex-row items-center gap-2 rounded-xl border-2 border-ink bg-white px-3 py-2 active:opacity-60"
+      role={opens ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      // The shield would reach the next row, which is often ticked straight after.
+      repeats={!opens}
+      className={`min-h-12 flex-row items-center gap-2 rounded-xl border-2 border-ink px-3 py-2 active:opacity-60 ${checked ? 'bg-sand' : 'bg-white'}`}
       {...pressable}
     >
+      {!opens && <Icon name={checked ? 'checkbox' : 'square-outline'} />}
       {icon && <Icon name={icon} />}
       <View className="flex-1">
         <Text strong numberOfLines={2}>
@@ -45,7 +51,7 @@ export function ListRow({
           {aside}
         </Text>
       )}
-      <Icon name="chevron-forward" size={18} />
+      {opens && <Icon name="chevron-forward" size={18} />}
     </Tappable>
   );
 }

@@ -1,11 +1,19 @@
-import { useMemo } from 'react';
-import type { Point } from '@/utils/geography';
-import { sortSpots } from '@/utils/spots/list';
+import { useMemo, useState } from 'react';
+import { distanceM, type Point } from '@/utils/geography';
+import { filterSpots, sortSpots, type SpotFilter } from '@/utils/spots/list';
 import type { Spot } from '@/utils/spots/spot';
 import { useSpots } from './useSpots';
 
-/** Memoised by hand, since the compiler would sort again on every keystroke of a search. */
-export function useSortedSpots(from: Point | null): Spot[] {
+/** Rows would swap under the finger if they were sorted again for every wobble of the fix. */
+const RESORT_AFTER_M = 25;
+
+/** The spots that pass the filter, nearest first. */
+export function useSortedSpots(from: Point | null, { query, bottom }: SpotFilter): Spot[] {
   const { items } = useSpots();
-  return useMemo(() => sortSpots(items, from), [items, from]);
+  const [anchor, setAnchor] = useState(from);
+  if (from && anchor ? distanceM(from, anchor) > RESORT_AFTER_M : from !== anchor) setAnchor(from);
+  return useMemo(
+    () => filterSpots(sortSpots(items, anchor), query, bottom),
+    [items, anchor, query, bottom],
+  );
 }

@@ -1,86 +1,91 @@
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePosition } from '@/context/usePosition';
 import { useSortedSpots } from '@/context/useSortedSpots';
+import type { SpotFilterState } from '@/context/useSpotFilter';
 import { useSpots } from '@/context/useSpots';
-import { choicesOf, orNone } from '@/utils/choices';
-import { distanceM } from '@/utils/geography';
-import { filterSpots } from '@/utils/spots/list';
-import { BOTTOM_TYPES, type BottomType, type Spot } from '@/utils/spots/spot';
+import { NO_FILTER } from '@/utils/spots/list';
+import type { Spot } from '@/utils/spots/spot';
 import { counted } from '@/utils/text';
+import { Button } from '../Button';
 import { Empty } from '../Empty';
-import { SearchInput } from '../Field';
 import { List } from '../List';
 import { LoadState } from '../LoadState';
-import { Select } from '../Select';
 import { Text } from '../Text';
 import { SpotRow } from './SpotRow';
+import { SpotSearch } from './SpotSearch';
 
-type Props = { header?: ReactNode; rowID: string; onPress: (spot: Spot) => void };
+type Props = {
+  rowID: string;
+  onPress: (spot: Spot) => void;
+  header?: ReactNode;
+  /** Stays in view under the list, and is told which spots are in it. */
+  footer?: (listed: Spot[]) => ReactNode;
+  /** A search and filter that are kept elsewhere. */
+  filterState?: SpotFilterState;
+  /** Makes the rows checkboxes. */
+  ticked?: ReadonlySet<string>;
+};
 
-const BOTTOMS = orNone('Any bottom', choicesOf(BOTTOM_TYPES));
-
-/** Rows would swap under the finger if the list were sorted again for every wobble of the fix. */
-const RESORT_AFTER_M = 25;
-
-export function SpotList({ header, rowID, onPress }: Props): ReactElement {
+export function SpotList({
+  rowID,
+  onPress,
+  header,
+  footer,
+  filterState,
+  ticked,
+}: Props): ReactElement {
   const spots = useSpots();
-  const { fix } = usePosition();
-  const [from, setFrom] = useState(fix);
-  if (fix && from ? distanceM(fix, from) > RESORT_AFTER_M : fix !== from) setFrom(fix);
-  const [query, setQuery] = useState('');
-  const [bottom, setBottom] = useState<BottomType | ''>('');
-  const searched = useDeferredValue(query);
+  const { fix: from } = usePosition();
+  const ownState = useState(NO_FILTER);
+  const [filter, setFilter] = filterState ?? ownState;
+  const listed = useSortedSpots(from, useDeferredValue(filter));
+  const total = spots.items.length;
 
-  const sorted = useSortedSpots(from);
-  const found = useMemo(() => filterSpots(sorted, searched, bottom), [sorted, searched, bottom]);
   const empty =
-    sorted.length === 0 ? (
+    total === 0 ? (
       <Empty
         icon="map-outline"
         title="No spots yet"
-        text="Press and hold on the map to save your first one. Spots stay on this device."
+        text="Press and hold on the map to save your first one, or import a fish finder’s waypoints. Spots stay on this device."
       />
     ) : (
-      <Empty icon="search" title="No spot matches" text="Try fewer words, or any bottom." />
+      <Empty icon="search" title="No spot matches" text="Try fewer words, or any bottom.">
+        <Button label="Show all spots" onPress={() => setFilter(NO_FILTER)} />
+      </Empty>
     );
 
   return (
-    <List
-      items={found}
-      row={(spot) => <SpotRow spot={spot} from={from} testID={rowID} onPress={onPress} />}
-      empty={spots.loaded ? empty : null}
-      header={
-        <>
-          {header}
-          <LoadState records={spots} many="spots" />
-          {sorted.length > 0 && (
-            <View className="gap-2">
-              <SearchInput
-                testID="spot-search"
-                label="Search name, bait or notes"
-                value={query}
-                onChangeText={setQuery}
-              />
-              <View className="flex-row items-center gap-3">
-                <Select
-                  testID="spot-bottom-filter"
-                  label="Bottom type"
-                  className="flex-1"
-                  choices={BOTTOMS}
-                  value={bottom}
-                  onChange={setBottom}
-                />
-                <Text size="small" className="text-right">
-                  {counted(found.length, 'spot')}
-                  {'\n'}
-                  {from ? 'nearest first' : 'by name'}
+    <View className="flex-1">
+      <List
+        items={listed}
+        row={(spot) => (
+          <SpotRow
+            spot={spot}
+            from={from}
+            checked={ticked?.has(spot.id)}
+            testID={rowID}
+            onPress={onPress}
+          />
+        )}
+        empty={spots.loaded ? empty : null}
+        header={
+          <>
+            {header}
+            <LoadState records={spots} many="spots" />
+            {total > 0 && (
+              <View className="gap-2">
+                <SpotSearch filter={filter} onChange={setFilter} />
+                <Text testID="spot-count" size="small">
+                  {listed.length < total && `${listed.length} of `}
+                  {counted(total, 'spot')}, {from ? 'nearest first' : 'by name'}
                 </Text>
               </View>
-            </View>
-          )}
-        </>
-      }
-    />
+            )}
+          </>
+        }
+      />
+      {footer?.(listed)}
+    </View>
   );
 }

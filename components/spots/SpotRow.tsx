@@ -6,13 +6,19 @@ import type { Spot } from '@/utils/spots/spot';
 import { distanceText } from '@/utils/units';
 import { ListRow } from '../ListRow';
 
-type Props = { spot: Spot; from: Point | null; testID: string; onPress: (spot: Spot) => void };
+type Props = {
+  spot: Spot;
+  from: Point | null;
+  checked?: boolean;
+  testID: string;
+  onPress: (spot: Spot) => void;
+};
 
-export function SpotRow({ spot, from, testID, onPress }: Props): ReactElement {
+export function SpotRow({ spot, from, onPress, ...row }: Props): ReactElement {
   const { units } = usePreferences();
   return (
     <ListRow
-      testID={testID}
+      {...row}
       title={spot.name}
       detail={spotSummary(spot, units)}
       aside={from && distanceText(distanceM(from, spot), units)}

@@ -4,7 +4,7 @@ import { usePosition } from '@/context/usePosition';
 import { usePreferences } from '@/context/usePreferences';
 import { useSortedSpots } from '@/context/useSortedSpots';
 import { orNone } from '@/utils/choices';
-import { spotChoices } from '@/utils/spots/list';
+import { NO_FILTER, spotChoices } from '@/utils/spots/list';
 import { counted } from '@/utils/text';
 import { SearchInput } from '../Field';
 import { Select, type SelectProps } from '../Select';
@@ -18,7 +18,7 @@ const SEARCH_FROM = 12;
 export function SpotSelect({ none, ...select }: Props): ReactElement {
   const { units } = usePreferences();
   const { fix } = usePosition();
-  const spots = useSortedSpots(fix);
+  const spots = useSortedSpots(fix, NO_FILTER);
   const [query, setQuery] = useState('');
 
   const { choices, matches } = spotChoices(spots, query, select.value, fix, units);

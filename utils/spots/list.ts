@@ -4,21 +4,53 @@ import { capitalised, fold, searchFor } from '../text';
 import { distanceText, measureText, type Units } from '../units';
 import type { BottomType, Spot } from './spot';
 
-const foldedTexts = new WeakMap<Spot, string>();
+export type SpotFilter = { query: string; bottom: BottomType | '' };
 
-function searchText(spot: Spot): string {
-  const text =
-    foldedTexts.get(spot) ?? fold(`${spot.name}\n${spot.bait ?? ''}\n${spot.notes ?? ''}`);
-  foldedTexts.set(spot, text);
-  return text;
+export const NO_FILTER: SpotFilter = { query: '', bottom: '' };
+
+/** Works a text out once for each version of a spot. */
+function remembered(textOf: (spot: Spot) => string): (spot: Spot) => string {
+  const texts = new WeakMap<Spot, string>();
+  return (spot) => texts.get(spot) ?? (texts.set(spot, textOf(spot)).get(spot) as string);
 }
 
-/** Nearest first, or by name when there is no position. */
-export function sortSpots(spots: Spot[], from: Point | null): Spot[] {
+const searchText = remembered(({ name, bottomType, bait, notes }) =>
+  fold(`${name}\n${bottomType === 'unknown' ? '' : bottomType}\n${bait ?? ''}\n${notes ?? ''}`),
+);
+
+/** Numbers are padded, so that "Spot 2" comes before "Spot 10". */
+const nameKey = remembered(({ name }) =>
+  fold(name).replace(/\d+/g, (digits) => digits.padStart(16, '0')),
+);
+
+// With no JIT, a comparing function costs more than all else in a sort. So each key has its spot's
+// place in the list packed into its end, and the engine sorts the keys by itself.
+
+function byName(spots: Spot[]): Spot[] {
   return spots
-    .map((spot) => ({ spot, rank: from ? distanceM(from, spot) : fold(spot.name) }))
-    .sort((a, b) => (a.rank < b.rank ? -1 : a.rank > b.rank ? 1 : 0))
-    .map(({ spot }) => spot);
+    .map((spot, place) => `${nameKey(spot)}\0${place}`)
+    .sort()
+    .map((key) => spots[Number(key.slice(key.lastIndexOf('\0') + 1))]);
+}
+
+function byDistance(spots: Spot[], from: Point): Spot[] {
+  const { length } = spots;
+  const keys = new Float64Array(length);
+  for (let place = 0; place < length; place++)
+    keys[place] = Math.round(100 * distanceM(from, spots[place])) * length + place;
+  keys.sort();
+  return spots.map((_, rank) => spots[keys[rank] % length]);
+}
+
+const lastOrders = new WeakMap<Spot[], { from: Point | null; sorted: Spot[] }>();
+
+/** Nearest first, or by name when there is no position. Asking again for the same is free. */
+export function sortSpots(spots: Spot[], from: Point | null): Spot[] {
+  const last = lastOrders.get(spots);
+  if (last && last.from?.lat === from?.lat && last.from?.lon === from?.lon) return last.sorted;
+  const sorted = from ? byDistance(spots, from) : byName(spots);
+  lastOrders.set(spots, { from, sorted });
+  return sorted;
 }
 
 export function filterSpots(spots: Spot[], query: string, bottom: BottomType | '' = ''): Spot[] {
@@ -54,11 +86,14 @@ export function spotChoices(
 ): { choices: Choice[]; matches: number } {
   const matches = filterSpots(sorted, query);
   const shown = matches.slice(0, MOST_CHOICES);
-  const chosen = sorted.filter((spot) => spot.id === chosenId && !shown.includes(spot));
-  const choices = [...chosen, ...shown].map((spot, _, all) => ({
+  const isChosen = ({ id }: Spot): boolean => id === chosenId;
+  const chosen = chosenId && !shown.some(isChosen) && sorted.find(isChosen);
+  const offered = chosen ? [chosen, ...shown] : shown;
+  const names = offered.map(({ name }) => name);
+  const choices = offered.map((spot) => ({
     value: spot.id,
     label:
-      from && all.some((other) => other !== spot && other.name === spot.name)
+      from && names.indexOf(spot.name) !== names.lastIndexOf(spot.name)
         ? `${spot.name} · ${courseText(from, spot, units)}`
         : spot.name,
   }));

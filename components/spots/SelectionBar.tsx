@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Spot } from '@/utils/spots/spot';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { DeleteSpotsQuestion } from './DeleteSpotsQuestion';
+
+type Props = {
+  /** The spots that the search and filter leave in the list. */
+  listed: Spot[];
+  ticked: ReadonlySet<string>;
+  onTick: (ids: ReadonlySet<string>) => void;
+  onDone: () => void;
+};
+
+/** Acts on the ticked spots that are listed, so that nothing out of sight is deleted. */
+export function SelectionBar({ listed, ticked, onTick, onDone }: Props): ReactElement {
+  const [doomed, setDoomed] = useState<Spot[] | null>(null);
+  const chosen = listed.filter(({ id }) => ticked.has(id));
+  const all = chosen.length > 0 && chosen.length === listed.length;
+  return (
+    <View className="mx-3 flex-row flex-wrap items-center justify-end gap-1.5 rounded-2xl border-2 border-ink bg-sand p-1.5">
+      <Button iconOnly icon="close" label="Stop selecting" onPress={onDone} />
+      <Text
+        testID="spot-selected"
+        aria-live="polite"
+        size="small"
+        strong
+        className="min-w-16 flex-1"
+      >
+        {chosen.length} selected
+      </Text>
+      <Button
+        testID="spot-select-all"
+        label={all ? 'None' : 'All'}
+        onPress={() => onTick(new Set(all ? [] : listed.map(({ id }) => id)))}
+      />
+      <Button
+        testID="spot-delete-selected"
+        kind="remove"
+        label="Delete"
+        disabled={chosen.length === 0}
+        onPress={() => setDoomed(chosen)}
+      />
+      {doomed && (
+        <DeleteSpotsQuestion doomed={doomed} onDeleted={onDone} onNo={() => setDoomed(null)} />
+      )}
+    </View>
+  );
+}
