@@ -1,20 +1,34 @@
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
-import { speciesById, type Species } from '@/utils/content/species';
+import { speciesById, withRecent, type Species } from '@/utils/content/species';
+import { useCoreServices } from './useCoreServices';
 import { usePreferences } from './usePreferences';
 
-type Target = { species: Species; aimAt: (id: string) => void };
+type Target = {
+  species: Species;
+  /** Shows at once. It rejects if the choice cannot be kept for the next launch. */
+  aimAt: (id: string) => Promise<void>;
+};
 
 const TargetContext = createContext<Target | null>(null);
 
-/** The species being fished for. It starts as the default, and follows a change of that. */
+/** The species being fished for: the last one chosen, else the default. */
 export function TargetSpecies({ children }: { children: ReactNode }): ReactElement {
-  const { defaultSpeciesId } = usePreferences();
-  const [choice, setChoice] = useState({ id: defaultSpeciesId, defaultSpeciesId });
-  if (choice.defaultSpeciesId !== defaultSpeciesId)
-    setChoice({ id: defaultSpeciesId, defaultSpeciesId });
+  const { preferences } = useCoreServices();
+  const { targetSpeciesId, defaultSpeciesId, recentSpeciesIds } = usePreferences();
+  const saved = targetSpeciesId ?? defaultSpeciesId;
+  // A choice stands in for the saved one until that changes, so a full disk does not block it.
+  const [choice, setChoice] = useState({ id: saved, over: saved });
+  if (choice.over !== saved) setChoice({ id: saved, over: saved });
+
   const target: Target = {
     species: speciesById(choice.id),
-    aimAt: (id) => setChoice({ id, defaultSpeciesId }),
+    aimAt(id) {
+      setChoice({ id, over: saved });
+      return preferences.change({
+        targetSpeciesId: id,
+        recentSpeciesIds: withRecent(recentSpeciesIds, id),
+      });
+    },
   };
   return <TargetContext value={target}>{children}</TargetContext>;
 }

@@ -1,4 +1,5 @@
 export { calendarDays, type CalendarDay } from './calendar';
 export { bodiesUp, skyEvents, type SkyEvent } from './events';
 export { illumination, moonPhase, phaseName } from './phase';
-export { comingPeriods, overlaps, type FeedingPeriod } from './periods';
+export { around, comingPeriods, overlaps, type FeedingPeriod } from './periods';
+export { skyOver, type Sky } from './sky';

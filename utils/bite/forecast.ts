@@ -1,6 +1,5 @@
 import { moonPhase } from '../astronomy';
 import type { Species } from '../content/species';
-import { roundTo } from '../numbers';
 import { pressureChange } from '../weather/pressure';
 import { hourAt, isUsable, type WeatherHour, type WeatherSnapshot } from '../weather/snapshot';
 import * as score from './scores';
@@ -50,37 +49,100 @@ const ifKnown = (
   rate: (value: number) => number | null,
 ): number | null => (value == null ? null : rate(value));
 
-/** The activity index at `time`, from what is known now. */
-export function biteAt(input: BiteInput, time: number = input.now): Bite {
-  const { lat, species, now } = input;
-  const snapshot = input.snapshot && isUsable(input.snapshot, now) ? input.snapshot : null;
-  const hour = snapshot && hourAt(snapshot, time);
-  const pressureChangeHpa = (snapshot && hour && pressureChange(snapshot, hour)?.hpa) ?? null;
-  const waterTempC = hour && (hour.waterTempC ?? input.manualWaterTempC);
-  const phase = moonPhase(new Date(time));
+/** All that the index takes from one moment and place, whatever the species. */
+export type Conditions = Pick<
+  Bite,
+  'time' | 'phase' | 'hour' | 'pressureChangeHpa' | 'waterTempC'
+> & {
+  /** The column of the species' tables to read. */
+  month: number;
+  airTempC: number | null;
+  common: Record<'pressure-trend' | 'pressure-level' | 'moon' | 'wind', number | null>;
+  /** Σ weight × score over the common factors. */
+  commonSum: number;
+  /** Σ weight over every factor that is known. */
+  knownWeight: number;
+};
 
-  const scores: Record<FactorId, number | null> = {
+/** `hour` is the snapshot's row for `time`. Without one, only moon and season are known. */
+export function conditionsAt(
+  { lat, snapshot, manualWaterTempC }: Omit<BiteInput, 'species'>,
+  time: number,
+  hour: WeatherHour | null,
+): Conditions {
+  const pressureChangeHpa = (snapshot && hour && pressureChange(snapshot, hour)?.hpa) ?? null;
+  const waterTempC = hour && (hour.waterTempC ?? manualWaterTempC);
+  const airTempC = hour && hour.tempC;
+  const phase = moonPhase(new Date(time));
+  const common = {
     'pressure-trend': ifKnown(pressureChangeHpa, score.pressureTrendScore),
     'pressure-level': ifKnown(hour?.pressureHpa, score.pressureLevelScore),
     moon: score.moonScore(phase),
     wind: ifKnown(hour?.windMs, (speed) => score.windScore(speed, hour?.windDirDeg ?? null)),
-    water: ifKnown(waterTempC, (celsius) => score.waterScore(celsius, species)),
-    air: ifKnown(hour?.tempC, (celsius) => score.airScore(celsius, species)),
-    season: score.seasonScore(new Date(time).getMonth(), lat, species),
   };
-  const ids = Object.keys(WEIGHTS) as FactorId[];
-  const weightOf = (id: FactorId): number => (scores[id] === null ? 0 : WEIGHTS[id]);
-  const knownWeight = ids.reduce((sum, id) => sum + weightOf(id), 0);
-  const factors = ids.map((id) => ({ id, score: scores[id], share: weightOf(id) / knownWeight }));
-  const index = roundTo(100 * factors.reduce((sum, f) => sum + f.share * (f.score ?? 0), 0), 0);
+  let commonSum = 0;
+  let knownWeight =
+    WEIGHTS.season +
+    (waterTempC === null ? 0 : WEIGHTS.water) +
+    (airTempC === null ? 0 : WEIGHTS.air);
+  for (const id of Object.keys(common) as (keyof typeof common)[]) {
+    commonSum += WEIGHTS[id] * (common[id] ?? 0);
+    knownWeight += common[id] === null ? 0 : WEIGHTS[id];
+  }
+  const month = score.northernMonth(new Date(time).getMonth(), lat);
   return {
     time,
-    index,
-    grade: gradeOf(index),
-    factors,
     phase,
     hour,
     pressureChangeHpa,
     waterTempC,
+    airTempC,
+    month,
+    common,
+    commonSum,
+    knownWeight,
   };
 }
+
+/** The index alone. It runs for every hour and species, so it allocates nothing. */
+export function indexFor(conditions: Conditions, species: Species): number {
+  const { waterTempC, airTempC } = conditions;
+  let sum = conditions.commonSum + WEIGHTS.season * species.seasonalFactor[conditions.month];
+  if (waterTempC !== null) sum += WEIGHTS.water * score.waterScore(waterTempC, species);
+  if (airTempC !== null) sum += WEIGHTS.air * score.airScore(airTempC, species);
+  // The nudge lets a half round up, as in decimal arithmetic.
+  return ((100 * sum) / conditions.knownWeight + 0.5000001) | 0;
+}
+
+/** The index with the factors that make it. */
+export function biteFor(conditions: Conditions, species: Species): Bite {
+  const { time, phase, hour, pressureChangeHpa, waterTempC } = conditions;
+  const scores: Record<FactorId, number | null> = {
+    ...conditions.common,
+    water: ifKnown(waterTempC, (celsius) => score.waterScore(celsius, species)),
+    air: ifKnown(conditions.airTempC, (celsius) => score.airScore(celsius, species)),
+    season: species.seasonalFactor[conditions.month],
+  };
+  const factors = (Object.keys(WEIGHTS) as FactorId[]).map((id) => ({
+    id,
+    score: scores[id],
+    share: scores[id] === null ? 0 : WEIGHTS[id] / conditions.knownWeight,
+  }));
+  const index = indexFor(conditions, species);
+  const grade = gradeOf(index);
+  return { time, index, grade, factors, phase, hour, pressureChangeHpa, waterTempC };
+}
+
+/** The conditions at `time`, from what is known now. */
+export function knownConditions(input: BiteInput, time: number = input.now): Conditions {
+  const { snapshot, now } = input;
+  return conditionsAt(
+    input,
+    time,
+    snapshot && isUsable(snapshot, now) ? hourAt(snapshot, time) : null,
+  );
+}
+
+/** The activity index at `time`, from what is known now. */
+export const biteAt = (input: BiteInput, time: number = input.now): Bite =>
+  biteFor(knownConditions(input, time), input.species);

@@ -1,11 +1,13 @@
 import type { Species } from '../content/species';
-import { clamp, roundTo } from '../numbers';
+import { roundTo } from '../numbers';
 
 // Each factor's score, from 0 to 1. docs/forecast.md gives the rules in words.
 
 /** 1 from `min` to `max`, falling in a straight line to 0 at `fade` beyond either. */
-const plateau = (value: number, min: number, max: number, fade: number): number =>
-  clamp(1 - Math.max(min - value, value - max) / fade, 0, 1);
+function plateau(value: number, min: number, max: number, fade: number): number {
+  const beyond = value < min ? min - value : value > max ? value - max : 0;
+  return beyond < fade ? 1 - beyond / fade : 0;
+}
 
 export const pressureTrendScore = (change: number): number =>
   Math.abs(change) < 1 ? 1 : Math.max(0, 1 - Math.abs(change) / 5);
@@ -29,6 +31,9 @@ export const waterScore = (celsius: number, species: Species): number =>
 export const airScore = (celsius: number, species: Species): number =>
   plateau(celsius, species.optimalWaterTempMinC - 5, species.optimalWaterTempMaxC + 5, 8);
 
-/** `month` counts from 0. The table is northern, so the south reads it half a year on. */
+/** `month` counts from 0. The tables are northern, so the south reads them half a year on. */
+export const northernMonth = (month: number, lat: number): number =>
+  (month + (lat < 0 ? 6 : 0)) % 12;
+
 export const seasonScore = (month: number, lat: number, species: Species): number =>
-  species.seasonalFactor[(month + (lat < 0 ? 6 : 0)) % 12];
+  species.seasonalFactor[northernMonth(month, lat)];

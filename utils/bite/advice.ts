@@ -1,0 +1,148 @@
+import { overlaps, type Sky } from '../astronomy';
+import type { Species } from '../content/species';
+import { calendarDate, DAY, daySpan, HOUR, type CalendarDate, type Span } from '../time';
+import { indexFor, type BiteInput } from './forecast';
+import { hazardsDuring, type Hazard } from './hazards';
+import {
+  hourStart,
+  timelineOver,
+  WINDOW_HOURS,
+  type Hour,
+  type Slot,
+  type Timeline,
+  type TimelineInput,
+} from './timeline';
+
+export type AdviceInput = BiteInput & TimelineInput;
+
+/** A stretch of time to advise on, ready for any species. */
+export type Stretch = Sky & {
+  span: Span;
+  /** Those not yet over, and any just outside the span that one of its windows reaches. */
+  hours: Hour[];
+  slots: Slot[];
+  /** Where `hours` begins in the timeline that the slots count in. */
+  offset: number;
+  hasWeather: boolean;
+  hazards: Hazard[];
+};
+
+export type BestWindow = Span & {
+  /** The mean of its hours' indexes, rounded. */
+  index: number;
+  /** What windows are ranked by: the mean, plus points for feeding periods, dawn and dusk. */
+  rank: number;
+  afterDark: boolean;
+};
+
+export type NoWindow = 'over' | 'no-light' | 'no-weather' | 'unsafe';
+
+export type Advice = Stretch & {
+  /** One for each of `hours`. */
+  indexes: number[];
+} & ({ window: BestWindow; whyNone: null } | { window: null; whyNone: NoWindow });
+
+export type DayAdvice = Advice & { date: CalendarDate };
+
+const HALF_WINDOW = (WINDOW_HOURS * HOUR) / 2;
+const WEEK_DAYS = 7;
+const LITTLE_BETWEEN = 3;
+
+/** A window belongs to the span that holds its middle. */
+function stretchOf({ hours, slots, hazards, ...sky }: Timeline, span: Span): Stretch {
+  const own = slots.filter(({ middle }) => middle >= span.start && middle < span.end);
+  const reach = {
+    start: Math.min(span.start, own[0]?.start ?? Infinity),
+    end: Math.max(span.end, own[own.length - 1]?.end ?? -Infinity),
+  };
+  const reached = hours.filter((hour) => overlaps(hour, reach));
+  const left = { start: Math.max(span.start, reached[0]?.start ?? span.end), end: span.end };
+  return {
+    ...sky,
+    span,
+    hours: reached,
+    slots: own,
+    offset: hours.indexOf(reached[0]),
+    hasWeather: reached.some((hour) => hour.conditions.hour && overlaps(hour, span)),
+    hazards: hazardsDuring(hazards, left),
+  };
+}
+
+function whyNoWindow({ slots, hasWeather }: Stretch, species: Species): NoWindow {
+  const lit = slots.filter((slot) => slot.lit || species.nightFeeder);
+  if (lit.length === 0) return slots.length === 0 ? 'over' : 'no-light';
+  return hasWeather && lit.every(({ covered }) => covered < WINDOW_HOURS) ? 'no-weather' : 'unsafe';
+}
+
+/** Each hour's index and the best window. This is all the work that a further species costs. */
+export function advise<Given extends Stretch>(stretch: Given, species: Species): Given & Advice {
+  const { hours, slots, offset } = stretch;
+  const indexes = new Array<number>(hours.length);
+  for (let i = 0; i < hours.length; i++) indexes[i] = indexFor(hours[i].conditions, species);
+
+  // Hours without weather never compete with hours that have it.
+  const needed = stretch.hasWeather ? WINDOW_HOURS : 0;
+  let best: Slot | null = null;
+  let [bestMean, bestRank] = [0, -1];
+  for (let i = 0; i < slots.length; i++) {
+    const slot = slots[i];
+    if (slot.unsafe || slot.covered < needed || !(slot.lit || species.nightFeeder)) continue;
+    const at = slot.first - offset;
+    const mean = (indexes[at] + indexes[at + 1] + indexes[at + 2]) / WINDOW_HOURS;
+    if (mean + slot.bonus <= bestRank) continue;
+    best = slot;
+    bestMean = mean;
+    bestRank = mean + slot.bonus;
+  }
+  if (!best) return { ...stretch, indexes, window: null, whyNone: whyNoWindow(stretch, species) };
+  const { start, end, lit } = best;
+  const window = { start, end, index: Math.round(bestMean), rank: bestRank, afterDark: !lit };
+  return { ...stretch, indexes, window, whyNone: null };
+}
+
+/** The present hour and the 23 after it. */
+export function nextDay(input: TimelineInput): Stretch {
+  const start = hourStart(input, input.now);
+  const span = { start, end: start + DAY };
+  return stretchOf(timelineOver(input, span), span);
+}
+
+export type Day = Stretch & { date: CalendarDate };
+
+/** Those of a run of consecutive dates that the weather covers. */
+function coveredDays(input: TimelineInput, dates: CalendarDate[]): Day[] {
+  const spans = dates.map(daySpan);
+  const [start, end] = [spans[0].start, spans[spans.length - 1].end];
+  if (!input.snapshot || end <= input.now) return [];
+  const timeline = timelineOver(input, { start: start - HALF_WINDOW, end: end + HALF_WINDOW });
+  return spans
+    .map((span, i) => ({ ...stretchOf(timeline, span), date: dates[i] }))
+    .filter(({ hasWeather }) => hasWeather);
+}
+
+/** Today and the six days after it, as far as the weather covers them. */
+export function week(input: TimelineInput): Day[] {
+  const dates = [calendarDate(input.now)];
+  while (dates.length < WEEK_DAYS) dates.push(calendarDate(daySpan(dates[dates.length - 1]).end));
+  return coveredDays(input, dates);
+}
+
+/** One day's best window and hazards, or null where the weather does not cover that day. */
+export function adviseDay(input: AdviceInput, date: CalendarDate): DayAdvice | null {
+  const [day] = coveredDays(input, [date]);
+  return day ? advise(day, input.species) : null;
+}
+
+/** For sorting days or places: the best window first, and those without one last. */
+export const byBestWindow = (a: Advice | null, b: Advice | null): number =>
+  (b?.window?.index ?? -1) - (a?.window?.index ?? -1) ||
+  (b?.window?.rank ?? -1) - (a?.window?.rank ?? -1);
+
+/** The day of the best window. `close` is whether there is little between the days. */
+export function bestDay(days: DayAdvice[]): { best: DayAdvice | null; close: boolean } {
+  const figures = days.flatMap(({ window }) => window?.index ?? []);
+  return {
+    best: figures.length > 0 ? [...days].sort(byBestWindow)[0] : null,
+    close: figures.length > 1 && Math.max(...figures) - Math.min(...figures) <= LITTLE_BETWEEN,
+  };
+}

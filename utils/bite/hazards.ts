@@ -1,0 +1,58 @@
+import { overlaps } from '../astronomy';
+import { roundTo } from '../numbers';
+import { HOUR, type Span } from '../time';
+import { isExpired, type WeatherHour, type WeatherSnapshot } from '../weather/snapshot';
+
+export type HazardKind = 'thunder' | 'wind' | 'freezing-rain' | 'cold';
+
+/** A run of consecutive rows that hold the same hazard. */
+export type Hazard = Span & { kind: HazardKind; rows: WeatherHour[] };
+
+/** Beaufort 6 begins at this wind, and Beaufort 8, a gale, at this gust. */
+const STRONG_WIND_MS = 10.8;
+const GALE_MS = 17.2;
+const SEVERE_COLD_C = -10;
+/** WMO code table 4677. */
+const FREEZING_CODES = [56, 57, 66, 67];
+
+/** Two decimals shed the noise of a change of units. */
+const clean = (value: number | null): number => (value === null ? NaN : roundTo(value, 2));
+
+/** Gravest first. */
+const TESTS: Record<HazardKind, (row: WeatherHour) => boolean> = {
+  thunder: ({ weatherCode }) => weatherCode !== null && weatherCode >= 95 && weatherCode <= 99,
+  wind: ({ windMs, gustMs }) => clean(windMs) > STRONG_WIND_MS || clean(gustMs) >= GALE_MS,
+  'freezing-rain': ({ weatherCode }) => FREEZING_CODES.includes(weatherCode ?? 0),
+  cold: ({ tempC }) => clean(tempC) <= SEVERE_COLD_C,
+};
+
+export const HAZARD_KINDS = Object.keys(TESTS) as HazardKind[];
+
+/** The rows that may still be believed, even if the present hour is not among them. */
+export const believedRows = (snapshot: WeatherSnapshot | null, now: number): WeatherHour[] =>
+  snapshot && !isExpired(snapshot, now) ? snapshot.hours : [];
+
+/** Every hazard in the rows: the gravest kind first, and each kind in time order. */
+export function hazardsIn(rows: WeatherHour[]): Hazard[] {
+  const hazards: Hazard[] = [];
+  for (const kind of HAZARD_KINDS) {
+    let run: Hazard | undefined;
+    for (const row of rows.filter(TESTS[kind])) {
+      if (!run || row.time > run.end)
+        hazards.push((run = { kind, start: row.time, end: row.time, rows: [] }));
+      run.end = row.time + HOUR;
+      run.rows.push(row);
+    }
+  }
+  return hazards;
+}
+
+/** When a hazard holds. Lightning strikes well outside its storm, so thunder has an hour more. */
+export const reachOf = ({ kind, start, end }: Hazard): Span =>
+  kind === 'thunder' ? { start: start - HOUR, end: end + HOUR } : { start, end };
+
+/** Cold and ice call for care. These two rule an hour out. */
+export const isUnsafe = ({ kind }: Hazard): boolean => kind === 'thunder' || kind === 'wind';
+
+export const hazardsDuring = (hazards: Hazard[], span: Span): Hazard[] =>
+  hazards.filter((hazard) => overlaps(reachOf(hazard), span));
