@@ -27,10 +27,22 @@ const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 export const compassPoint = (degrees: number): string => COMPASS[Math.round(degrees / 45) % 8];
 
-/** A position from the device, with the time at which it was taken. */
-export type Fix = Point & { accuracyM: number | null; takenAt: number };
+/** A position from the device. */
+export type Fix = Point & {
+  accuracyM: number | null;
+  /** On the device's own clock, right or wrong, so that it can be compared with the time there. */
+  takenAt: number;
+  /** Known to be old whatever the clock says: a timer has run out, or an earlier launch took it. */
+  expired?: boolean;
+  /** The direction of travel, clockwise from true north. Only a fix taken on the move has one. */
+  courseDeg?: number;
+};
 
-const FIX_LIFE_MS = 60_000;
+export const FIX_LIFE_MS = 60_000;
 
-export const isPresent = (fix: Pick<Fix, 'takenAt'>, now: number): boolean =>
-  now - fix.takenAt <= FIX_LIFE_MS;
+/**
+ * Whether a fix is under a minute old. The clock and `expired` must both say so, since a clock can
+ * be set, and a timer stops while the phone sleeps.
+ */
+export const isPresent = (fix: Pick<Fix, 'takenAt' | 'expired'>, now: number): boolean =>
+  !fix.expired && Math.abs(now - fix.takenAt) <= FIX_LIFE_MS;

@@ -37,7 +37,7 @@ const CARD_HEIGHT = 200;
 const EDGE = 24;
 const CONTROLS_WIDTH = 60;
 
-/** `saved` names a spot that was just saved, which is selected and, if need be, brought into view. */
+/** `saved` names the spots to bring into view. One that is alone is selected. */
 export function useSpotMap(saved: { ids: string[] } | undefined): SpotMapState {
   const { spots: spotService, lastMapView, locator } = useServices();
   const { place } = useForecast();
@@ -79,9 +79,14 @@ export function useSpotMap(saved: { ids: string[] } | undefined): SpotMapState {
     else setStack(outcome);
   }
 
-  const reveal = useEffectEvent((id: string) => {
-    const spot = spotService.find(id);
+  const reveal = useEffectEvent((ids: string[]) => {
+    const found = ids.flatMap((id) => spotService.find(id) ?? []);
+    const [spot] = found;
     if (!spot || !view || !size) return;
+    if (found.length > 1) {
+      select(null);
+      return map.moveTo(viewOfAll(found, size));
+    }
     const { x, y } = offsetOf(spot, view);
     const inView =
       x > EDGE - size.width / 2 &&
@@ -90,10 +95,11 @@ export function useSpotMap(saved: { ids: string[] } | undefined): SpotMapState {
     if (inView) select(spot);
     else jumpTo(spot);
   });
+  const ready = view !== null && spots.loaded;
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- the route's parameter is an event.
-    if (saved) reveal(saved.ids[0]);
-  }, [saved]);
+    if (saved && ready) reveal(saved.ids);
+  }, [saved, ready]);
 
   return {
     map,

@@ -134,13 +134,15 @@ test('location is watched only while the map is on screen', async () => {
   expect(watchers).toEqual([0, 1, 0, 1, 0]);
 });
 
-test('“save my position” refuses an old fix, and saves a fresh one at once', async () => {
+test('a stamp 90 s old is a cached fix on iOS, which is refused, and a fast clock on Android', async () => {
   device.location.ageMs = 90_000;
   await mapWith();
   await tap('spot-here');
-  expect(screen.getByText(/over a minute old/)).toBeOnTheScreen();
-  device.location.ageMs = 0;
-  await tap('spot-here');
+  if (!onAndroid) {
+    expect(screen.getByText(/over a minute old/)).toBeOnTheScreen();
+    device.location.ageMs = 0;
+    await tap('spot-here');
+  }
   expect(await stored('spots')).toMatchObject([{ lat: 61.4827, lon: 25.7316 }]);
 });
 
