@@ -1,4 +1,5 @@
 import { Stack } from '../stack';
+import Compare from './Compare';
 import Place from './Place';
 import WaterForm from './WaterForm';
 import Weather from './Weather';
@@ -7,6 +8,7 @@ export type WeatherRoutes = {
   Weather: undefined;
   Place: undefined;
   Water: undefined;
+  Compare: undefined;
 };
 
 export const weatherScreens = (
@@ -17,6 +19,11 @@ export const weatherScreens = (
       name="Water"
       getComponent={() => WaterForm}
       options={{ title: 'Water temperature' }}
+    />
+    <Stack.Screen
+      name="Compare"
+      getComponent={() => Compare}
+      options={{ title: 'Compare my spots' }}
     />
   </>
 );

@@ -12,19 +12,18 @@ type Props = {
   onFailed?: () => void;
 };
 
-/** Asks for location, and makes the forecast follow it. */
+/** Asks for location, and makes the forecast follow it. Without a fix, the place stays as it is. */
 export function UsePositionButton({
   kind,
   testID = 'place-locate',
   onLocated,
   onFailed,
 }: Props): ReactElement {
-  const { locator, places } = useServices();
+  const { places } = useServices();
   const task = useTask();
 
   async function locate(): Promise<void> {
-    await places.choose({ kind: 'position' });
-    const fix = await locator.locate({ ask: true });
+    const fix = await places.followPosition();
     if ('value' in fix) return onLocated?.();
     onFailed?.();
     throw new UserError(`${fix.error} You can pick a point on the map instead.`);

@@ -1,4 +1,5 @@
-import { isPresent, type Point } from '@/utils/geography';
+import { isPresent, type Fix, type Point } from '@/utils/geography';
+import type { Result } from '@/utils/result';
 import { weatherCell } from '@/utils/weather/snapshot';
 import type { PlaceChoice } from '../storage/privateValues';
 import type { Vault } from '../storage/vault';
@@ -6,59 +7,78 @@ import { Store } from '../store';
 import type { Locator } from './locator';
 
 export type Place = Point &
-  ({ kind: 'spot'; name: string } | { kind: 'position'; takenAt: number } | { kind: 'point' });
+  ({ kind: 'spot'; id: string; name: string } | ({ kind: 'position' } & Fix) | { kind: 'point' });
 
-/** The forecast's place: the chosen one, else the fix, else the last manual point. */
-export class Places extends Store<{ place: Place | null }> {
+export type PlacesState = { place: Place | null; manualPoint: Point | null };
+
+/** The forecast's place: the chosen one, else the latest fix, else the last manual point. */
+export class Places extends Store<PlacesState> {
+  /** Counts the user's choices, so that a slow fix cannot undo a later one. */
+  private choices = 0;
+
   constructor(
     private readonly vault: Vault,
     private readonly locator: Locator,
   ) {
-    super({ place: null });
+    super({ place: null, manualPoint: null });
   }
 
   async restore(): Promise<void> {
-    const choice = this.vault.privateValues.read('choice');
-    if (choice?.kind === 'spot') await this.vault.spots.loadOne(choice);
-    this.vault.spots.subscribe(this.update);
-    this.locator.subscribe(this.update);
+    const { privateValues, spots } = this.vault;
+    const choice = privateValues.read('choice');
+    if (choice?.kind === 'spot') {
+      await spots.loadOne(choice);
+      // Looking for a deleted spot reads them all, which no later launch should do.
+      if (!spots.find(choice.id) && spots.isWhole)
+        privateValues.note('choice', { kind: 'position' });
+    }
+    [spots, privateValues.rows, this.locator].forEach((store) => store.subscribe(this.update));
     this.update();
   }
 
-  async choose(choice: PlaceChoice): Promise<void> {
-    await this.vault.privateValues.write(
+  choose(choice: PlaceChoice): Promise<void> {
+    this.choices++;
+    return this.vault.privateValues.write(
       'choice',
       choice.kind === 'spot' ? { ...choice, ...this.vault.spots.bookmark(choice.id) } : choice,
     );
-    this.update();
   }
 
-  /** A point picked for lack of a fix gives way to one. A point picked despite a fix stays. */
   async pick({ lat, lon }: Point): Promise<void> {
-    const { fix, failure } = this.locator.get();
+    this.choices++;
     await this.vault.privateValues.write('manualPoint', { lat, lon });
-    await this.choose({ kind: fix && !failure ? 'point' : 'position' });
+    await this.choose({ kind: 'point' });
   }
 
-  private resolve(): Place | null {
-    const { privateValues, spots } = this.vault;
-    const [choice, manual] = [privateValues.read('choice'), privateValues.read('manualPoint')];
-    const spot = choice?.kind === 'spot' && spots.find(choice.id);
-    if (spot) return { kind: 'spot', name: spot.name, lat: spot.lat, lon: spot.lon };
+  /** Asks for a fix, and follows the position only if one comes. */
+  async followPosition(): Promise<Result<Fix>> {
+    const turn = ++this.choices;
+    const fix = await this.locator.locate({ ask: true });
+    if ('value' in fix && turn === this.choices) await this.choose({ kind: 'position' });
+    return fix;
+  }
 
-    const { fix, failure } = this.locator.get();
-    if (manual && (choice?.kind === 'point' || !fix || failure))
-      return { kind: 'point', ...manual };
-    return fix && { kind: 'position', lat: fix.lat, lon: fix.lon, takenAt: fix.takenAt };
+  private resolve(manualPoint: Point | null): Place | null {
+    const choice = this.vault.privateValues.read('choice');
+    const spot = choice?.kind === 'spot' && this.vault.spots.find(choice.id);
+    if (spot) return { kind: 'spot', id: spot.id, name: spot.name, lat: spot.lat, lon: spot.lon };
+
+    const { fix } = this.locator.get();
+    if (manualPoint && (choice?.kind === 'point' || !fix)) return { kind: 'point', ...manualPoint };
+    return fix && { kind: 'position', ...fix };
   }
 
   private readonly update = (): void => {
-    const [shown, place] = [this.get().place, this.resolve()];
+    const manualPoint = this.vault.privateValues.read('manualPoint') ?? null;
+    const [shown, place] = [this.get().place, this.resolve(manualPoint)];
     // While the map watches the position, the forecast need not follow every few metres.
     const same =
       shown?.kind === 'position' && place?.kind === 'position'
-        ? weatherCell(shown).id === weatherCell(place).id && isPresent(shown, place.takenAt)
+        ? weatherCell(shown).id === weatherCell(place).id &&
+          shown.expired === place.expired &&
+          isPresent({ takenAt: shown.takenAt }, place.takenAt)
         : JSON.stringify(shown) === JSON.stringify(place);
-    if (!same) this.set({ place });
+    if (!same || manualPoint !== this.get().manualPoint)
+      this.set({ place: same ? shown : place, manualPoint });
   };
 }

@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { distanceM, type Point } from '@/utils/geography';
-import { isUsable, weatherCell, type WeatherSnapshot } from '@/utils/weather/snapshot';
+import {
+  hasWeather,
+  isExpired,
+  isFresh,
+  isUsable,
+  weatherCell,
+  type WeatherSnapshot,
+} from '@/utils/weather/snapshot';
 import type { CacheFile } from '../storage/cacheFile';
-
-export interface SnapshotCache {
-  /** The place's own usable snapshot; else the nearest usable within 25 km; else its own as it is. */
-  find(point: Point, now: number): Promise<WeatherSnapshot | null>;
-  put(snapshot: WeatherSnapshot): Promise<void>;
-  markUsed(snapshot: WeatherSnapshot): Promise<void>;
-}
 
 const MOST_PLACES = 20;
 const NEARBY_M = 25_000;
@@ -18,61 +18,105 @@ type Entry = Point & { row: string; id: string; fetchedAt: number; passing: bool
 
 const INDEX = 'index';
 
-/** An index lists the places, the last used first, so that a launch opens one snapshot and not 20. */
-export class SealedCache implements SnapshotCache {
-  private entries: Entry[] | undefined;
+/** For sample weather, which must never enter the real cache, nor be mixed with it. */
+export const NO_FILE: Pick<CacheFile, 'read' | 'write'> = {
+  read: async () => undefined,
+  write: async () => undefined,
+};
 
-  constructor(private readonly file: CacheFile) {}
+/** Drops the expired first, then passing positions, then the least recently used. */
+function withRoomForOne(entries: Entry[], now: number): Entry[] {
+  if (entries.length < MOST_PLACES) return entries;
+  const dropped =
+    entries.findLast((entry) => isExpired(entry, now)) ??
+    entries.findLast(({ passing }) => passing) ??
+    entries[entries.length - 1];
+  return withRoomForOne(
+    entries.filter((entry) => entry !== dropped),
+    now,
+  );
+}
+
+/** An index lists the places, the last used first, so that a launch opens one snapshot and not 20. */
+export class SealedCache {
+  private entries: Entry[] | undefined;
+  /** By row. A snapshot is decrypted once, and is served from here even if it could not be written. */
+  private readonly opened = new Map<string, WeatherSnapshot>();
+
+  constructor(private readonly file: Pick<CacheFile, 'read' | 'write'>) {}
+
+  /** The point's own snapshot if usable then; else the nearest usable within 25 km; else its own as it is. */
+  async find(point: Point, time: number): Promise<WeatherSnapshot | null> {
+    const own = weatherCell(point).id;
+    let unusable: WeatherSnapshot | null = null;
+    for (const entry of await this.near(point, NEARBY_M)) {
+      if (entry.id !== own && isExpired(entry, time)) continue;
+      const snapshot = await this.open(entry);
+      if (snapshot && isUsable(snapshot, time)) return snapshot;
+      if (entry.id === own) unusable = snapshot;
+    }
+    return unusable;
+  }
+
+  /** The nearest snapshot that needs no refreshing. */
+  async findFresh(point: Point, withinM: number, now: number): Promise<WeatherSnapshot | null> {
+    for (const entry of await this.near(point, withinM)) {
+      const snapshot = isFresh(entry, now) ? await this.open(entry) : null;
+      if (snapshot && isFresh(snapshot, now) && isUsable(snapshot, now)) return snapshot;
+    }
+    return null;
+  }
+
+  /** A place that was once asked for on purpose never becomes a passing one. */
+  async put(snapshot: WeatherSnapshot, passing = false): Promise<void> {
+    const { id, lat, lon, fetchedAt } = snapshot;
+    const known = (await this.index()).find((entry) => entry.id === id);
+    const row = known?.row ?? randomUUID();
+    this.opened.set(row, snapshot);
+    const entry = { row, id, lat, lon, fetchedAt, passing: passing && (known?.passing ?? true) };
+    await this.store(entry, { [row]: snapshot });
+  }
+
+  async markUsed({ id }: WeatherSnapshot, passing = false): Promise<void> {
+    const entries = await this.index();
+    const entry = entries.find((candidate) => candidate.id === id);
+    if (entry && (entry !== entries[0] || (entry.passing && !passing)))
+      await this.store({ ...entry, passing: passing && entry.passing });
+  }
+
+  forget(): void {
+    this.entries = undefined;
+    this.opened.clear();
+  }
 
   private async index(): Promise<Entry[]> {
     const stored = this.entries ?? (await this.file.read<Entry[]>(INDEX));
     return (this.entries ??= stored ?? []);
   }
 
+  /** The point's own entry, then the others by distance. */
+  private async near(point: Point, withinM: number): Promise<Entry[]> {
+    const own = weatherCell(point).id;
+    return (await this.index())
+      .map((entry) => ({ entry, distance: entry.id === own ? -1 : distanceM(point, entry) }))
+      .filter(({ distance }) => distance <= withinM)
+      .sort((a, b) => a.distance - b.distance)
+      .map(({ entry }) => entry);
+  }
+
+  private async open({ row }: Entry): Promise<WeatherSnapshot | null> {
+    const stored = !this.opened.has(row) && (await this.file.read<WeatherSnapshot>(row));
+    // A newer one may have been put meanwhile. An earlier release kept rows that are no weather.
+    if (stored && !this.opened.has(row))
+      this.opened.set(row, { ...stored, hours: stored.hours.filter(hasWeather) });
+    return this.opened.get(row) ?? null;
+  }
+
   private store(first: Entry, values: Record<string, WeatherSnapshot> = {}): Promise<void> {
     const others = (this.entries ?? []).filter(({ id }) => id !== first.id);
-    this.entries = [first, ...others].slice(0, MOST_PLACES);
-    return this.file.write(
-      { ...values, [INDEX]: this.entries },
-      this.entries.map(({ row }) => row),
-    );
-  }
-
-  async find(point: Point, now: number): Promise<WeatherSnapshot | null> {
-    const own = weatherCell(point).id;
-    const candidates = (await this.index())
-      .map((entry) => ({
-        row: entry.row,
-        distance: entry.id === own ? -1 : distanceM(point, entry),
-      }))
-      .filter(({ distance }) => distance <= NEARBY_M)
-      .sort((a, b) => a.distance - b.distance);
-
-    let unusable: WeatherSnapshot | null = null;
-    for (const { row } of candidates) {
-      const snapshot = await this.file.read<WeatherSnapshot>(row);
-      if (snapshot && isUsable(snapshot, now)) return snapshot;
-      if (snapshot?.id === own) unusable = snapshot;
-    }
-    return unusable;
-  }
-
-  async put(snapshot: WeatherSnapshot): Promise<void> {
-    const { id, lat, lon, fetchedAt } = snapshot;
-    const row = (await this.index()).find((entry) => entry.id === id)?.row ?? randomUUID();
-    await this.store({ row, id, lat, lon, fetchedAt, passing: false }, { [row]: snapshot });
-  }
-
-  async markUsed(snapshot: WeatherSnapshot): Promise<void> {
-    const entries = await this.index();
-    const rank = entries.findIndex(({ id }) => id === snapshot.id);
-    if (rank > 0) await this.store(entries[rank]);
+    this.entries = [first, ...withRoomForOne(others, Date.now())];
+    const kept = this.entries.map(({ row }) => row);
+    for (const row of this.opened.keys()) if (!kept.includes(row)) this.opened.delete(row);
+    return this.file.write({ ...values, [INDEX]: this.entries }, kept);
   }
 }
-
-/** Sample weather must never enter the real cache, nor be mixed with it. */
-export const NO_CACHE: SnapshotCache = {
-  find: async () => null,
-  put: async () => undefined,
-  markUsed: async () => undefined,
-};

@@ -1,9 +1,9 @@
 import { fetch } from 'expo/fetch';
-import { UserError } from '@/utils/errors';
+import { WeatherError } from '@/utils/weather/problem';
 import { readWeatherReply, refusalReason } from '@/utils/weather/reply';
 import { weatherCell } from '@/utils/weather/snapshot';
 import { TimedOut, withinTime } from '../timeLimit';
-import { TIME_LIMIT_MS, TOO_SLOW, UNREACHABLE, type WeatherSource } from './source';
+import { TIME_LIMIT_MS, type WeatherSource } from './source';
 
 const MOST_BYTES = 2_000_000;
 
@@ -31,15 +31,10 @@ async function download(url: string, signal: AbortSignal): Promise<Download> {
   return { status, body };
 }
 
-function refusal(status: number, body: string): string {
-  const reason = refusalReason(body);
-  const what =
-    status === 429
-      ? 'has had too many requests'
-      : status >= 500
-        ? 'has a fault'
-        : 'refused the request';
-  return `The weather service ${what} (${status}${reason ? `: ${reason}` : ''}).`;
+function refusal(status: number, body: string | null): WeatherError {
+  const reason = body && refusalReason(body);
+  const kind = status === 429 ? 'busy' : status >= 500 || status === 408 ? 'down' : 'refused';
+  return new WeatherError(kind, `Status ${status}${reason ? `, “${reason}”` : ''}.`);
 }
 
 /** The owner's endpoint: a URL template with `{lat}` and `{lon}`, to which nothing is added. */
@@ -50,7 +45,10 @@ export function endpointSource(
   return {
     async fetch(lat, lon) {
       if (!template.includes('{lat}') || !template.includes('{lon}')) {
-        throw new UserError('The weather endpoint’s address must contain {lat} and {lon}.');
+        throw new WeatherError(
+          'refused',
+          'The weather endpoint’s address must contain {lat} and {lon}.',
+        );
       }
       const cell = weatherCell({ lat, lon });
       const url = template
@@ -59,14 +57,14 @@ export function endpointSource(
       const request = new AbortController();
       const { status, body } = await withinTime(timeLimitMs, download(url, request.signal))
         .catch((error: unknown) => {
-          throw new UserError(error instanceof TimedOut ? TOO_SLOW : UNREACHABLE, { cause: error });
+          throw new WeatherError(error instanceof TimedOut ? 'slow' : 'offline');
         })
         .finally(() => request.abort());
 
-      if (body === null) throw new UserError('The weather reply is larger than 2 MB.');
-      if (status < 200 || status > 299) throw new UserError(refusal(status, body));
+      if (status < 200 || status > 299) throw refusal(status, body);
+      if (body === null) throw new WeatherError('faulty', 'The weather reply is larger than 2 MB.');
       const hours = readWeatherReply(body);
-      if ('error' in hours) throw new UserError(hours.error);
+      if ('error' in hours) throw new WeatherError('faulty', hours.error);
       return { ...cell, fetchedAt: Date.now(), hours: hours.value };
     },
   };

@@ -1,15 +1,9 @@
-import { errorText } from '@/utils/errors';
-import {
-  isOlderThan,
-  isUsable,
-  REFRESH_AFTER,
-  weatherCell,
-  type WeatherSnapshot,
-} from '@/utils/weather/snapshot';
+import { distanceM } from '@/utils/geography';
+import type { WeatherProblem } from '@/utils/weather/problem';
+import { isFresh, weatherCell, type WeatherSnapshot } from '@/utils/weather/snapshot';
 import type { Place } from '../location/places';
 import { Store } from '../store';
-import type { SnapshotCache } from './cache';
-import type { WeatherSource } from './source';
+import type { WeatherRepository } from './repository';
 
 /** The place and its snapshot change together, so one place's weather never shows under another. */
 export type Forecast = {
@@ -17,79 +11,123 @@ export type Forecast = {
   snapshot: WeatherSnapshot | null;
   refreshing: boolean;
   /** Why the last refresh for this place failed. */
-  problem: string | null;
+  problem: WeatherProblem | null;
 };
+
+type Attempt = Pick<Forecast, 'refreshing' | 'problem'> & { place: Place; askedAt: number };
+
+/** Fresh weather this near stands in for a request, so that requests cannot draw a route. */
+const SAME_WEATHER_M = 10_000;
+
+const isPosition = (place: Place): boolean => place.kind === 'position';
 
 const cellOf = (place: Place | null): string | null => place && weatherCell(place).id;
 
-/** Shows the cache at once, and refreshes behind it. */
+/** Follows the forecast's place: shows what is saved at once, and decides when to ask for more. */
 export class Forecaster extends Store<Forecast> {
   private wanted: Place | null = null;
-  private readonly requests = new Map<string, Promise<Partial<Forecast>>>();
+  private attempt: Attempt | null = null;
+  private viewers = 0;
 
-  constructor(
-    private readonly source: WeatherSource | null,
-    private readonly cache: SnapshotCache,
-  ) {
+  constructor(private readonly repository: WeatherRepository) {
     super({ place: null, snapshot: null, refreshing: false, problem: null });
+    repository.subscribe(() => void this.takeArrival());
   }
 
-  /** Resolves once the cached weather shows. */
+  /** Resolves once the saved weather shows. The first place is that of the app's opening. */
   async show(place: Place | null): Promise<void> {
+    const before = this.wanted;
     this.wanted = place;
-    if (cellOf(place) === cellOf(this.get().place)) return this.set({ place });
-    const snapshot = place && (await this.cached(place));
-    if (this.wanted !== place) return;
-    this.set({ place, snapshot, refreshing: false, problem: null });
+    if (!place) this.attempt = null;
+    await this.reread();
+    if (!place || this.wanted !== place) return;
+    if (cellOf(place) === cellOf(before) && place.kind === before?.kind) return;
+    if (!before || this.mayAsk(place)) void this.refreshIfDue();
+    const { snapshot } = this.get();
+    if (snapshot) this.repository.markUsed(snapshot, { passing: isPosition(place) });
+  }
+
+  /** Says that a forecast is in view, until the returned function is called. */
+  readonly view = (): (() => void) => {
+    this.viewers++;
     void this.refreshIfDue();
-    if (snapshot) this.cache.markUsed(snapshot).catch(() => undefined);
+    return () => void this.viewers--;
+  };
+
+  /** On return to the foreground, where a request that failed earlier may now succeed. */
+  async resume(): Promise<void> {
+    if (this.wanted && this.mayAsk(this.wanted)) await this.refreshIfDue({ retry: true });
   }
 
-  async refreshIfDue(): Promise<void> {
-    const [{ place, snapshot }, now] = [this.get(), Date.now()];
-    const current =
-      snapshot?.id === cellOf(place) &&
-      isUsable(snapshot, now) &&
-      !isOlderThan(REFRESH_AFTER, snapshot, now);
-    if (!current) await this.refresh();
+  /** Asks whatever the weather's age. `settling` is for a place that may be about to move. */
+  async refresh(settling?: Promise<unknown>): Promise<void> {
+    if (!this.wanted || !this.repository.canDownload) return;
+    const attempt: Attempt = {
+      place: this.wanted,
+      askedAt: Date.now(),
+      refreshing: true,
+      problem: this.get().problem,
+    };
+    this.attempt = attempt;
+    this.set(this.progress(this.get().place));
+    if (settling) await settling;
+    // The move may have led to a request of its own, or the app may have closed.
+    if (this.attempt !== attempt) return;
+    const place = (attempt.place = this.wanted);
+    attempt.problem = await this.repository.download(place, { passing: isPosition(place) });
+    attempt.refreshing = false;
+    await this.reread();
   }
 
-  async refresh(): Promise<void> {
-    const { place } = this.get();
-    if (!place || !this.source) return;
-    const cell = weatherCell(place).id;
-    const request =
-      this.requests.get(cell) ??
-      this.request(this.source, place).finally(() => this.requests.delete(cell));
-    this.requests.set(cell, request);
-    this.set({ refreshing: true });
-    const outcome = await request;
-    if (cell === cellOf(this.get().place)) this.set({ ...outcome, refreshing: false });
+  private mayAsk(place: Place): boolean {
+    return !isPosition(place) || this.viewers > 0;
   }
 
-  private async request(source: WeatherSource, place: Place): Promise<Partial<Forecast>> {
-    try {
-      const snapshot = await source.fetch(place.lat, place.lon);
-      if (!isUsable(snapshot, Date.now())) {
-        const kept = await this.cached(place);
-        if (kept && isUsable(kept, Date.now()))
-          return { snapshot: kept, problem: 'The weather reply had nothing for this hour.' };
-      }
-      const problem = await this.cache.put(snapshot).then(
-        () => null,
-        (error: unknown) => `This weather could not be kept for offline use. ${errorText(error)}`,
-      );
-      return { snapshot, problem };
-    } catch (error) {
-      // What is on screen may have run out since, while a neighbour's snapshot has not.
-      const { snapshot: shown } = this.get();
-      const spare = shown && isUsable(shown, Date.now()) ? null : await this.cached(place);
-      return { problem: errorText(error), ...(spare && { snapshot: spare }) };
-    }
+  private async refreshIfDue({ retry = false } = {}): Promise<void> {
+    const place = this.wanted;
+    if (!place) return;
+    const fresh = await this.freshFor(place);
+    if (this.wanted !== place && cellOf(this.wanted) !== cellOf(place)) return;
+    const last = this.attemptFor(place);
+    const waiting =
+      last && (last.refreshing || (!retry && isFresh({ fetchedAt: last.askedAt }, Date.now())));
+    await (fresh || waiting ? this.reread() : this.refresh());
   }
 
-  /** Weather that is already here, with no request made. An unreadable cache is an empty one. */
-  cached(place: Pick<Place, 'lat' | 'lon'>): Promise<WeatherSnapshot | null> {
-    return this.cache.find(place, Date.now()).catch(() => null);
+  private freshFor(place: Place): Promise<WeatherSnapshot | null> {
+    return this.repository.fresh(place, isPosition(place) ? SAME_WEATHER_M : 0);
+  }
+
+  /** The last request, if its weather would serve this place. */
+  private attemptFor(place: Place | null): Attempt | null {
+    const { attempt } = this;
+    if (!attempt || !place) return null;
+    const near = isPosition(place) && distanceM(place, attempt.place) <= SAME_WEATHER_M;
+    return near || cellOf(place) === cellOf(attempt.place) ? attempt : null;
+  }
+
+  private progress(place: Place | null): Pick<Forecast, 'refreshing' | 'problem'> {
+    const attempt = this.attemptFor(place);
+    return { refreshing: attempt?.refreshing ?? false, problem: attempt?.problem ?? null };
+  }
+
+  private async reread(): Promise<void> {
+    const place = this.wanted;
+    const found = place && ((await this.freshFor(place)) ?? (await this.repository.saved(place)));
+    if (this.wanted !== place) return;
+    const shown = this.get();
+    // What is on screen stays, should it have had to make room in the cache.
+    const snapshot = found ?? (cellOf(place) === cellOf(shown.place) ? shown.snapshot : null);
+    const next = { place, snapshot, ...this.progress(place) };
+    if ((Object.keys(next) as (keyof Forecast)[]).some((key) => next[key] !== shown[key]))
+      this.set(next);
+  }
+
+  /** Weather that a comparison brought ends the failure of an earlier request. */
+  private async takeArrival(): Promise<void> {
+    const { attempt } = this;
+    const over = attempt && !attempt.refreshing && (await this.repository.fresh(attempt.place));
+    if (over && over.fetchedAt > attempt.askedAt) attempt.problem = null;
+    await this.reread();
   }
 }

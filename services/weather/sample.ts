@@ -1,44 +1,70 @@
-import { UserError } from '@/utils/errors';
 import { roundTo } from '@/utils/numbers';
 import { HOUR } from '@/utils/time';
+import { WeatherError } from '@/utils/weather/problem';
 import { weatherCell, type WeatherHour } from '@/utils/weather/snapshot';
-import { TIME_LIMIT_MS, TOO_SLOW, UNREACHABLE, type WeatherSource } from './source';
+import { TIME_LIMIT_MS, type WeatherSource } from './source';
 
-export type SampleMode = 'whole' | 'partial' | 'error' | 'timeout';
+export type SampleMode = 'week' | 'whole' | 'partial' | 'error' | 'timeout';
 
-/** Mild days, with a front that passes on the second. */
-function sampleHour(start: number, i: number): WeatherHour {
-  const daily = Math.sin((i / 24) * 2 * Math.PI);
-  const front = Math.exp(-(((i - 32) / 7) ** 2));
+/** The first and last hour of each mode, counted from the present one. */
+const WEEK = [-24, 167];
+const THREE_DAYS = [0, 71];
+
+const bump = (hour: number, middle: number, width: number): number =>
+  Math.exp(-(((hour - middle) / width) ** 2));
+
+/** A WMO code, from how unsettled the hour is (0 to 1). */
+const codeOf = (unrest: number): number =>
+  unrest > 0.9
+    ? 95
+    : unrest > 0.6
+      ? 63
+      : unrest > 0.35
+        ? 80
+        : unrest > 0.1
+          ? 3
+          : unrest > 0.005
+            ? 2
+            : 0;
+
+/** Mild days: a thunderstorm on the second, a cold north wind behind it, and rain on the fifth. */
+function sampleHour(start: number, i: number, lon: number): WeatherHour {
+  const time = start + i * HOUR;
+  // Warmest and windiest at three in the afternoon, by the Sun.
+  const daily = Math.cos(((time / HOUR + lon / 15 - 15) / 24) * 2 * Math.PI);
+  const [storm, cold, rain] = [bump(i, 32, 7), bump(i, 58, 16), bump(i, 108, 12)];
+  const unrest = storm + 0.7 * rain + 0.12 * cold;
+  const windMs = 3 + 1.2 * daily + 9 * storm + 4 * cold + 3.5 * rain;
   return {
-    time: start + i * HOUR,
-    tempC: roundTo(14 + 4 * daily - 3 * front, 1),
-    pressureHpa: roundTo(1016 + 1.5 * Math.sin(i / 3) - 11 * front, 1),
-    windMs: roundTo(4 + 2 * daily + 8 * front, 1),
-    windDirDeg: (200 + 3 * i) % 360,
-    humidity: Math.round(68 - 10 * daily + 20 * front),
+    time,
+    tempC: roundTo(14 + 4 * daily - 2 * storm - 6 * cold, 1),
+    pressureHpa: roundTo(1016 + 0.8 * Math.sin(i / 4) - 13 * storm + 9 * cold - 10 * rain, 1),
+    windMs: roundTo(windMs, 1),
+    windDirDeg: Math.round(215 + 40 * storm + 160 * cold - 50 * rain) % 360,
+    humidity: Math.round(66 - 10 * daily + 22 * unrest),
     waterTempC: null,
-    gustMs: null,
-    rainMm: null,
-    weatherCode: null,
+    gustMs: roundTo(windMs * (1.5 + 0.3 * storm), 1),
+    rainMm: unrest > 0.35 ? roundTo(6 * unrest ** 3, 1) : 0,
+    weatherCode: codeOf(unrest),
   };
 }
 
-/** The stand-in for the demo and tests: the same 72 hours, starting with the present one. */
+/** The stand-in for tests: the same 72 hours, starting with the present one. The demo has a `week`. */
 export function sampleSource(mode: SampleMode = 'whole'): WeatherSource {
   return {
     async fetch(lat, lon) {
-      if (mode === 'error') throw new UserError(UNREACHABLE);
+      if (mode === 'error') throw new WeatherError('offline');
       if (mode === 'timeout') {
         await new Promise((resolve) => setTimeout(resolve, TIME_LIMIT_MS));
-        throw new UserError(TOO_SLOW);
+        throw new WeatherError('slow');
       }
-      const fetchedAt = Date.now();
-      const hours = Array.from({ length: 72 }, (_, i) =>
-        sampleHour(fetchedAt - (fetchedAt % HOUR), i),
+      const [cell, fetchedAt] = [weatherCell({ lat, lon }), Date.now()];
+      const [first, last] = mode === 'week' ? WEEK : THREE_DAYS;
+      const hours = Array.from({ length: last - first + 1 }, (_, i) =>
+        sampleHour(fetchedAt - (fetchedAt % HOUR), first + i, cell.lon),
       );
       const kept = mode === 'partial' ? hours.filter((_, i) => i < 12 && i % 4 !== 3) : hours;
-      return { ...weatherCell({ lat, lon }), fetchedAt, hours: kept };
+      return { ...cell, fetchedAt, hours: kept };
     },
   };
 }

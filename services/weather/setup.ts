@@ -7,7 +7,7 @@ export type WeatherSetup = { source: WeatherSource | null; sample: boolean; cred
 /** What the owner configured at build time. No host is built in. */
 export function weatherSetup(): WeatherSetup {
   if (process.env.EXPO_PUBLIC_WEATHER_SAMPLE === '1')
-    return { source: sampleSource(), sample: true, credit: null };
+    return { source: sampleSource('week'), sample: true, credit: null };
   const template = process.env.EXPO_PUBLIC_WEATHER_URL?.trim();
   return {
     source: template ? endpointSource(template) : null,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Result } from '../result';
 import { toStored } from '../units';
-import type { WeatherHour } from './snapshot';
+import { hasWeather, type WeatherHour } from './snapshot';
 
 // Reads the forecast JSON of Open-Meteo's open-source server.
 
@@ -34,7 +34,7 @@ const VARIABLES: Record<Field, Variable> = {
   humidity: {
     names: ['relative_humidity_2m', 'relativehumidity_2m'],
     units: new Map([['%', same]]),
-    possible: [0, 105],
+    possible: [1, 105],
   },
   waterTempC: { names: ['sea_surface_temperature'], units: TEMPERATURE, possible: [-5, 45] },
   gustMs: { names: ['wind_gusts_10m', 'windgusts_10m'], units: SPEED, possible: [0, 150] },
@@ -84,6 +84,11 @@ function readColumn(
   if (!name) return { value: [] };
   const column = v.safeParse(Column, reply.hourly[name], { abortEarly: true });
   if (!column.success) return { error: `The weather reply’s ${name} is not a list of numbers.` };
+  const rows = reply.hourly.time.length;
+  if (column.output.length !== rows)
+    return {
+      error: `The weather reply’s ${name} has ${column.output.length} values for ${rows} hours.`,
+    };
   if (column.output.every((value) => value === null)) return { value: [] };
   const unit = reply.hourly_units[name];
   const convert = units.get(unit);
@@ -92,15 +97,16 @@ function readColumn(
       error: `The weather reply gives ${name} in ${unit ? `an unknown unit, “${unit.slice(0, 20)}”` : 'no unit'}.`,
     };
   }
-  return {
-    value: column.output.map((raw) => {
-      const value = raw === null ? NaN : convert(raw);
-      return value >= possible[0] && value <= possible[1] ? value : null;
-    }),
-  };
+  const values = column.output.map((raw) => {
+    const value = raw === null ? NaN : convert(raw);
+    return value >= possible[0] && value <= possible[1] ? value : null;
+  });
+  return values.some((value) => value !== null)
+    ? { value: values }
+    : { error: `The weather reply’s ${name} has only impossible values.` };
 }
 
-/** The hours of a reply that say anything, in metric units and time order. */
+/** The hours of a reply that hold weather, in metric units and time order. */
 export function readWeatherReply(body: string): Result<WeatherHour[]> {
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), Reply), body, { abortEarly: true });
   if (!result.success) {
@@ -130,13 +136,12 @@ export function readWeatherReply(body: string): Result<WeatherHour[]> {
     const time =
       typeof stamp === 'number' ? stamp * 1000 : Date.parse(`${stamp}Z`) - (offset ?? 0) * 1000;
     const values = columns.map(([field, column]) => [field, column[row] ?? null]);
-    if (Number.isFinite(time) && values.some(([, value]) => value !== null)) {
-      hours.set(time, { time, ...Object.fromEntries(values) });
-    }
+    const hour: WeatherHour = { time, ...Object.fromEntries(values) };
+    if (Number.isFinite(time) && hasWeather(hour)) hours.set(time, hour);
   });
   if (hours.size > 0) return { value: [...hours.values()].sort((a, b) => a.time - b.time) };
 
-  const wanted = Object.values(VARIABLES).slice(0, 5);
+  const wanted = Object.values(VARIABLES).slice(0, 3);
   return {
     error: `The weather reply has no values for ${wanted.map(({ names }) => names[0]).join(', ')}.`,
   };

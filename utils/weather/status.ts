@@ -1,14 +1,15 @@
 import type { Formats } from '../formats';
-import { distanceM, type Point } from '../geography';
+import type { Point } from '../geography';
 import { ageText, clockText, relativeDayText } from '../time';
 import { distanceText, type Units } from '../units';
+import { PROBLEMS, problemText, type WeatherProblem } from './problem';
 import {
+  borrowedM,
   isExpired,
   isFromFuture,
   isOlderThan,
   isUsable,
   STALE_AFTER,
-  weatherCell,
   type WeatherSnapshot,
 } from './snapshot';
 
@@ -16,7 +17,7 @@ export type WeatherStatus = {
   place: Point;
   snapshot: WeatherSnapshot | null;
   refreshing: boolean;
-  problem: string | null;
+  problem: WeatherProblem | null;
   configured: boolean;
   sample: boolean;
   now: number;
@@ -41,24 +42,64 @@ function whyUnusable({ snapshot, refreshing, now }: WeatherStatus): string {
     : 'The saved weather does not cover this hour';
 }
 
-/** What is going on with the weather and what to do about it, or null when all is well. */
+type Saved = Pick<WeatherStatus, 'place' | 'snapshot' | 'sample' | 'now'>;
+
+type Standing = { usable: boolean; stale: boolean; away: string | null };
+
+function standing({ place, snapshot, now }: Saved, units: Units): Standing {
+  if (!snapshot || !isUsable(snapshot, now)) return { usable: false, stale: false, away: null };
+  const metres = borrowedM(snapshot, place);
+  return {
+    usable: true,
+    stale: isOlderThan(STALE_AFTER, snapshot, now),
+    away: metres === null ? null : `${distanceText(metres, units)} away`,
+  };
+}
+
+/** What is going on with the weather in one line, or null when all is well. */
+export function weatherHeadline(status: WeatherStatus, units: Units): string | null {
+  const { snapshot, refreshing, problem, configured, sample, now } = status;
+  const { usable, stale, away } = standing(status, units);
+  const wording = problem && PROBLEMS[problem.kind];
+  if (sample) return 'Sample weather, not a real forecast';
+  if (!usable) {
+    if (!configured) return 'No weather endpoint: moon and season only';
+    const expired = snapshot && isExpired(snapshot, now);
+    const cause = refreshing
+      ? 'Fetching weather'
+      : (wording?.cause ?? (expired ? 'Weather too old' : 'No weather'));
+    return `${cause}: moon and season only`;
+  }
+  if (away) return wording ? `${wording.cause}: weather from ${away}` : `Weather from ${away}`;
+  if (wording) return wording.line;
+  if (stale) return 'The saved weather is stale';
+  return configured ? null : 'No weather endpoint: showing saved weather';
+}
+
+/** The same in full, with what to do about it. It is null exactly when the headline is. */
 export function weatherNotice(status: WeatherStatus, units: Units): string | null {
-  const { place, snapshot, refreshing, problem, configured, sample, now } = status;
-  const usable = snapshot !== null && isUsable(snapshot, now);
-  const stale = usable && isOlderThan(STALE_AFTER, snapshot, now);
-  const borrowed = usable && snapshot.id !== weatherCell(place).id;
+  const { refreshing, problem, configured, sample } = status;
+  const { usable, stale, away } = standing(status, units);
   const sentences = [
     sample && 'This is sample weather, not a real forecast. Do not plan a trip by it.',
     !configured &&
       'No weather endpoint is set in this build, so no weather is fetched. Whoever builds the app can set one.',
-    problem,
     !usable &&
       `${configured ? whyUnusable(status) + ', so the' : 'The'} index uses moon and season only.`,
-    borrowed &&
-      `Using the weather saved for a place ${distanceText(distanceM(place, snapshot), units)} away.`,
+    away && `Using the weather saved for a place ${away}.`,
     stale && 'The saved weather is stale, and may be off.',
-    problem && usable && !stale && !borrowed && 'Showing the last weather received.',
-    configured && !refreshing && (problem || stale || !usable) && 'Refresh when you have signal.',
+    problem && usable && !stale && !away && 'Showing the last weather received.',
+    problem && problemText(problem),
+    configured && !refreshing && !problem && (stale || !usable) && 'Refresh to get new weather.',
   ];
   return sentences.filter(Boolean).join(' ') || null;
+}
+
+/** "stale weather from 11.1 km away", beside a figure that rests on it. Null for a place's own. */
+export function weatherCaveat(saved: Saved, units: Units): string | null {
+  const { usable, stale, away } = standing(saved, units);
+  if (!usable || !(saved.sample || stale || away)) return null;
+  return [stale && 'stale', saved.sample && 'sample', 'weather', away && `from ${away}`]
+    .filter(Boolean)
+    .join(' ');
 }
