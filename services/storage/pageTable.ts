@@ -67,8 +67,10 @@ export class PageTable<T extends Stored> {
     };
 
     await open(await sql.getAllAsync<Row>(this.select).catch(onDamage([])));
-    if (opened.size !== header?.pages)
-      await open(await salvageRows(sql, this.select, header?.pages ?? 0, (n) => opened.has(n)));
+    if (opened.size !== header?.pages) {
+      const rows = await salvageRows<Row>(sql, this.select, header?.pages ?? 0);
+      await open(rows.filter(({ number }) => !opened.has(number)));
+    }
     const length = Math.max(header?.pages ?? 0, ...opened.keys());
     return { header, pages: Array.from({ length }, (_, i) => opened.get(i + 1) ?? null) };
   }

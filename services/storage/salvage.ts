@@ -7,22 +7,28 @@ export type Numbered = { number: number };
 const LONGEST_GAP = 256;
 
 /**
- * Looks for rows one by one, which reaches those that lie beyond damage that stops a scan. `select`
- * is a query that gives each row's rowid as `number`. Every number up to `last` is tried.
+ * Every row that SQLite can reach in a damaged table: by a scan from each end as far as it gets, and
+ * by asking for each number up to `last`. `select` is a query that gives the rowid as `number`.
  */
 export async function salvageRows<Row extends Numbered>(
   sql: SQLiteDatabase,
   select: string,
   last: number,
-  isKnown: (number: number) => boolean = () => false,
 ): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (let number = 0, lastFound = 0; number <= Math.max(last, lastFound + LONGEST_GAP); number++) {
-    const found = isKnown(number)
-      ? []
-      : await sql.getAllAsync<Row>(`${select} WHERE number = ?`, number).catch(onDamage([]));
-    if (found.length > 0 || isKnown(number)) lastFound = number;
-    rows.push(...found);
+  // Damage can give two rows one number, so they are told apart by all that they hold.
+  const rows = new Map<string, Row>();
+  let lastFound = 0;
+  async function collect(clause: string): Promise<void> {
+    for await (const row of sql.getEachAsync<Row>(`${select} ${clause}`)) {
+      rows.set(JSON.stringify(row), row);
+      if (row.number <= lastFound + LONGEST_GAP) lastFound = Math.max(lastFound, row.number);
+    }
   }
-  return rows;
+  const search = (clause: string): Promise<void> => collect(clause).catch(onDamage(undefined));
+
+  await search('ORDER BY number');
+  await search('ORDER BY number DESC');
+  for (let number = 0; number <= Math.max(last, lastFound + LONGEST_GAP); number++)
+    await search(`WHERE number = ${number}`);
+  return [...rows.values()];
 }

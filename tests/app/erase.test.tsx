@@ -4,8 +4,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { createCoreServices } from '@/services/core';
-import { TABLES } from '@/services/storage/migrations';
-import { databasePath, rawSql } from '../device/sqlite';
+import { TABLES } from '@/services/storage/pageTable';
+import { takePhoto } from '../device/camera';
+import { databasePath, fillDisk, rawSql } from '../device/sqlite';
 import { bytesOnDevice, device, filesOnDevice, onDevice } from '../device/state';
 import { aCatch, aPlan, aSpot } from '../support/records';
 import { weatherReply } from '../support/replies';
@@ -23,6 +24,7 @@ async function launchFull() {
       await vault.plans.save(aPlan());
       for (const folder of [
         'documents/photos',
+        'documents/sealed-photos',
         'cache',
         'cache/ImagePicker',
         'cache/ImageManipulator',
@@ -34,7 +36,7 @@ async function launchFull() {
   });
   [oldKey, oldRow] = [
     readFileSync(onDevice('vault-key'), 'utf8'),
-    rawSql('SELECT sealed FROM spots')[0].sealed,
+    rawSql('SELECT sealed FROM spot_pages WHERE id = 1')[0].sealed,
   ];
 }
 
@@ -54,9 +56,9 @@ async function expectNothingLeft() {
       .sort(),
   ).toEqual(['fishing.db', 'vault-key']);
   expect([oldKey, oldRow].filter((secret) => bytesOnDevice().includes(secret))).toEqual([]);
-  expect(TABLES.flatMap((table) => rawSql(`SELECT id FROM ${table}`))).toEqual([
-    { id: 'keyCheck' },
-  ]);
+  expect(
+    Object.values(TABLES).flatMap((table) => rawSql(`SELECT id FROM ${table} WHERE id > 0`)),
+  ).toEqual([]);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 }
 
@@ -75,23 +77,26 @@ test('erase leaves nothing in memory', async () => {
   await quit();
   const { startup } = createCoreServices();
   await startup.open();
-  const { vault, undo, preload, forecaster, locator, places } = startup.get().services;
+  const { spots, catches, photos, undo, preload, forecaster, locator } = startup.get().services;
   await preload();
-  await vault.spots.save(aSpot({ id: 'other' }));
-  await undo.remove(aSpot({ id: 'other' }));
+  const photo = await photos.add(takePhoto().assets[0]);
+  const sealed = readFileSync(onDevice('documents', 'sealed-photos', photo));
+  undo.offer({ text: 'Deleted “Reed bay”', takeBack: async () => undefined });
   await startup.erase();
-  expect([vault.spots.get().items, vault.catches.get().items, undo.get().removed]).toEqual([
-    [],
-    [],
-    [],
-  ]);
-  expect([
-    forecaster.get().place,
-    places.get().place,
-    locator.get().fix,
-    vault.privateValues.read('lastFix'),
-  ]).toEqual([null, null, null, undefined]);
-  expect(vault.cipher.open('spots/spot', oldRow)).toBeUndefined();
+  expect([spots.get().items, catches.get().items, undo.get().offers]).toEqual([[], [], []]);
+  expect([forecaster.get().place, locator.get().fix]).toEqual([null, null]);
+  mkdirSync(onDevice('documents', 'sealed-photos'));
+  writeFileSync(onDevice('documents', 'sealed-photos', photo), sealed);
+  await expect(photos.dataUri(photo)).rejects.toThrow(/key has been forgotten/);
+});
+
+test('erase works on a disk so full that nothing can be written until files have gone', async () => {
+  await launchFull();
+  fillDisk();
+  device.beforeFile = (action) => action === 'delete' && fillDisk(false);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await erase();
+  await expectNothingLeft();
 });
 
 test('a weather reply that arrives after the erase writes nothing', async () => {

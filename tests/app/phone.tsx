@@ -103,3 +103,10 @@ export async function stored(table) {
   await vault.close();
   return items;
 }
+
+/** The navigation of the screen that holds a view, through which the system's Back acts. */
+export function navigationOf(testID) {
+  let view = screen.getByTestId(testID);
+  while (!view.props.navigation) view = view.parent;
+  return view.props.navigation;
+}

@@ -43,6 +43,9 @@ export async function openDatabaseAsync(name) {
     execAsync: call((statement) => void connection.exec(statement)),
     runAsync: call((statement, values) => connection.prepare(statement).run(...values)),
     getAllAsync: call((statement, values) => connection.prepare(statement).all(...values)),
+    async *getEachAsync(statement) {
+      yield* await call(() => connection.prepare(statement).iterate())(statement);
+    },
     closeAsync: async () => void connection.close(),
   };
 }

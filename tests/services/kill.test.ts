@@ -47,7 +47,7 @@ test('killed in the middle of writing, 100 times over, it has every save that it
   const { spots } = await openVault();
   await spots.load();
   expect(torn).toBeGreaterThan(0);
-  expect(spots.get().damaged).toBe(0);
+  expect(spots.get().damaged).toBe(false);
   expect(saved.filter((id) => spots.find(id)?.notes !== id.repeat(1000))).toEqual([]);
   expect(rawSql('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
 }, 300_000);

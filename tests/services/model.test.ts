@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { Spots } from '@/services/records/spots';
 import { openVault } from '@/services/storage/vault';
 import { aCatch, aPlan, aSpot } from '../support/records';
+import { byId } from '../support/vault';
 
 const MAKERS = { spots: aSpot, catches: aCatch, plans: aPlan };
-const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
 
 test('1,000 random saves, edits, deletes, undos and restarts agree with a plain model', async () => {
   const step = fc.record({
@@ -33,7 +33,8 @@ test('1,000 random saves, edits, deletes, undos and restarts agree with a plain 
     if (action === 'save') {
       const record = MAKERS[table]({
         id,
-        notes: text,
+        // Some are long, so that records outgrow their pages and move.
+        notes: text.repeat(link === id ? 900 : link < 3 ? 120 : 1),
         ...(table !== 'spots' && { spotId: model.spots.has(link) ? link : null }),
       });
       await vault[table].save(record);

@@ -38,15 +38,13 @@ export async function readOldRows(sql: SQLiteDatabase, table: OldTable): Promise
     .catch(onDamage([]));
   const select = `SELECT rowid AS number, CAST(id AS TEXT) AS id, CAST(sealed AS TEXT) AS sealed,
     ${EXTRA[table] ?? 'NULL'} AS extra FROM ${table}`;
-  const rows = await sql.getAllAsync<OldRow>(select).catch(onDamage([]));
-  if (check?.integrity_check === 'ok') return { rows, sound: true };
+  if (check?.integrity_check === 'ok')
+    return { rows: await sql.getAllAsync<OldRow>(select), sound: true };
 
   const [{ last }] = await sql
     .getAllAsync<{ last: number }>(`SELECT min(max(rowid), 100000) AS last FROM ${table}`)
     .catch(onDamage([{ last: 0 }]));
-  const known = new Set(rows.map(({ number }) => number));
-  const more = await salvageRows<OldRow>(sql, select, last, (number) => known.has(number));
-  return { rows: [...rows, ...more], sound: false };
+  return { rows: await salvageRows<OldRow>(sql, select, last), sound: false };
 }
 
 export function openOldRow(key: Uint8Array, table: OldTable, row: OldRow): OldRecord | undefined {

@@ -1,0 +1,137 @@
+import { servicesOf } from '@/services/services';
+import { openVault } from '@/services/storage/vault';
+import { errorText } from '@/utils/errors';
+import { takePhoto } from '../device/camera';
+import { fillDisk, rawSql } from '../device/sqlite';
+import { aCatch, aPlan, aSpot } from '../support/records';
+import { contents, restarted } from '../support/vault';
+
+let vault, services;
+
+async function restart() {
+  services = await servicesOf((vault = await restarted(vault)));
+}
+const addPhoto = () => services.photos.add(takePhoto().assets[0]);
+
+beforeEach(async () => (services = await servicesOf((vault = await openVault()))));
+afterEach(async () => {
+  await services.close();
+  jest.useRealTimers();
+});
+
+test('a new record gets an id, its times and the schema’s defaults', async () => {
+  const spot = await services.spots.add({ name: 'Pier', lat: 1, lon: 2 });
+  expect(spot).toEqual({
+    ...{
+      id: expect.any(String),
+      name: 'Pier',
+      lat: 1,
+      lon: 2,
+      depthM: null,
+      bottomType: 'unknown',
+    },
+    ...{ bait: null, notes: null, createdAt: expect.any(Number), updatedAt: spot.createdAt },
+  });
+  await expect(services.spots.add({ name: 'Nowhere', lat: 91, lon: 0 })).rejects.toThrow();
+});
+
+test.each([
+  ['spots', aSpot],
+  ['catches', aCatch],
+  ['plans', aPlan],
+])('an edit of %s keeps a field that no form shows', async (kind, make) => {
+  await vault[kind].save(make({ id: 'a', later: { kept: true } }));
+  await restart();
+  await services[kind].update('a', { spotId: null, notes: 'Edited' });
+  await restart();
+  expect((await contents(vault))[kind]).toMatchObject([{ notes: 'Edited', later: { kept: true } }]);
+});
+
+test('an edit is always later than the last, and one that changes nothing is none', async () => {
+  const ahead = Date.now() + 1e9;
+  await vault.spots.save(aSpot({ updatedAt: ahead }));
+  await services.spots.update('spot', { name: 'Reed bay', depthM: 3.5 });
+  expect(services.spots.find('spot').updatedAt).toBe(ahead);
+  await services.spots.update('spot', { depthM: 4 });
+  expect(services.spots.find('spot').updatedAt).toBe(ahead + 1);
+});
+
+test.each([
+  ['spots', aSpot],
+  ['catches', aCatch],
+  ['plans', aPlan],
+])('a bulk write of %s saves all or none', async (kind, make) => {
+  const list = Array.from({ length: 400 }, () => make());
+  fillDisk();
+  expect(await services[kind].addMany(list).catch(errorText)).toMatch(/storage is full/);
+  expect(services[kind].get().items).toEqual([]);
+  fillDisk(false);
+  await services[kind].addMany(list);
+  await restart();
+  expect((await contents(vault))[kind]).toHaveLength(400);
+});
+
+test('deleting a spot clears its links; undo restores those still free', async () => {
+  const { spots, catches } = services;
+  await vault.spots.save(aSpot(), aSpot({ id: 'other' }));
+  await vault.catches.save(...['a', 'b'].map((id) => aCatch({ id, spotId: 'spot' })));
+  await vault.plans.save(aPlan({ spotId: 'spot' }));
+  expect(await spots.countLinks(['spot'])).toEqual({ catches: 2, plans: 1 });
+
+  const removed = await spots.remove(['spot']);
+  expect([catches.find('a').spotId, vault.plans.find('plan').spotId]).toEqual([null, null]);
+  await catches.update('b', { spotId: 'other' });
+  await spots.restore(removed);
+  await restart();
+  const stored = await contents(vault);
+  expect([...stored.catches, ...stored.plans].map(({ spotId }) => spotId)).toEqual([
+    'spot',
+    'other',
+    'spot',
+  ]);
+});
+
+test('a catch whose spot was deleted while its form was open is saved with no spot', async () => {
+  expect(await services.catches.add(aCatch({ spotId: 'gone' }))).toMatchObject({ spotId: null });
+});
+
+test('each Undo lasts ten seconds', async () => {
+  jest.useFakeTimers();
+  const offered = () => services.undo.get().offers.map(({ text }) => text);
+  for (const text of ['a', 'b']) {
+    services.undo.offer({ text, takeBack: async () => undefined });
+    jest.advanceTimersByTime(4999);
+  }
+  expect(offered()).toEqual(['a', 'b']);
+  jest.advanceTimersByTime(2);
+  expect(offered()).toEqual(['b']);
+});
+
+test('a photo is not released while the save that keeps it is under way', async () => {
+  const photoUri = await addPhoto();
+  await Promise.all([
+    services.catches.add(aCatch({ photoUri })),
+    services.photos.release(photoUri),
+  ]);
+  expect(await vault.photoFiles.list()).toEqual([photoUri]);
+});
+
+test('a photo that does not fit on the disk leaves nothing', async () => {
+  fillDisk();
+  await expect(addPhoto()).rejects.toThrow(/ENOSPC/);
+  expect(await vault.photoFiles.list()).toEqual([]);
+});
+
+test('a photo with no catch is swept up, unless a form or a damaged catch might own it', async () => {
+  const [kept] = [await addPhoto(), await addPhoto()];
+  await services.catches.add(aCatch({ photoUri: kept }));
+  await restart();
+  const inForm = await addPhoto();
+  await services.preload();
+  expect(await vault.photoFiles.list()).toEqual([kept, inForm].sort());
+
+  rawSql("UPDATE catch_pages SET sealed = 'AAAA' WHERE id = 1");
+  await restart();
+  await services.preload();
+  expect(await vault.photoFiles.list()).toHaveLength(2);
+});

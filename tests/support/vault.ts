@@ -1,0 +1,62 @@
+import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { openVault } from '@/services/storage/vault';
+import { rawSqlIn, databasePath } from '../device/sqlite';
+import { device, removeDevice } from '../device/state';
+
+export const KINDS = ['spots', 'catches', 'plans', 'favourites'];
+
+export const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
+
+export async function contents(vault) {
+  await Promise.all(KINDS.map((kind) => vault[kind].load()));
+  return Object.fromEntries(KINDS.map((kind) => [kind, byId(vault[kind].get().items)]));
+}
+
+export async function restarted(vault) {
+  await vault.close();
+  return openVault();
+}
+
+/** Fills one 4 KB page of a database with zeros: the nth of that table's, of that type. */
+export function zeroPage(table, type, nth, name = 'fishing.db') {
+  const pages = rawSqlIn(
+    name,
+    'SELECT pageno FROM dbstat WHERE name = ? AND pagetype = ?',
+    table,
+    type,
+  );
+  const start = (pages.at(nth).pageno - 1) * 4096;
+  writeFileSync(databasePath(name), readFileSync(databasePath(name)).fill(0, start, start + 4096));
+}
+
+/**
+ * Does some work, and copies the device before each statement and each change to a file, which is
+ * what a kill at that moment would leave. Then `check` runs on each of the copies.
+ */
+export async function afterEachKill(work, check, alsoKeep = () => undefined) {
+  const copies = [];
+  device.beforeSql = device.beforeFile = () => {
+    const folder = mkdtempSync(join(tmpdir(), 'fishing-'));
+    cpSync(device.folder, folder, { recursive: true });
+    copies.push({ folder, kept: alsoKeep() });
+  };
+  await work();
+  device.beforeSql = device.beforeFile = null;
+  for (const { folder, kept } of copies) {
+    removeDevice();
+    device.folder = folder;
+    await check(kept);
+  }
+  return copies.length;
+}
+
+/** Puts files on the device, in place of all that it had. */
+export function install(files) {
+  rmSync(device.folder, { recursive: true });
+  for (const [path, content] of Object.entries(files)) {
+    mkdirSync(join(device.folder, path, '..'), { recursive: true });
+    writeFileSync(join(device.folder, path), content);
+  }
+}
