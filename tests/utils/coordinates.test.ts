@@ -35,6 +35,31 @@ test.each([
   ['https://www.bing.com/maps?cp=61.4~25.7&lvl=11', 61.4, 25.7],
   ['https://www.google.com/maps/@61.4,25.7,15z?name=100%', 61.4, 25.7],
   ['geo:61.4,25.7?q=Pike+Bay', 61.4, 25.7],
+  ["50° 45'.950N, 1° 17'.900W", 50.7658333, -1.2983333],
+  ['50°45′·95N 1°17′·9W', 50.7658333, -1.2983333],
+  ["50°45'.950,-1°17'.900", 50.7658333, -1.2983333],
+  ["50°45' .950 N 001°17' .900 W", 50.7658333, -1.2983333],
+  ['61°28\'57".6N 25°43\'53",4E', 61.4826667, 25.7315],
+  ['61°.4827 N 25°,7316 E', 61.4827, 25.7316],
+  ["60°10',24°56'", 60.1666667, 24.9333333],
+  ["60°10'194 N 24°56'304 E", 60.1699, 24.9384],
+  ['N 60 10 045 E 024 56 030', 60.1674167, 24.9338333],
+  ['44.07.404 -93.14.070', 44.1234, -93.2345],
+  ['S44.07.24.0 E093.14.04.2', -44.1233333, 93.2345],
+  ['N4407.404 W09314.070', 44.1234, -93.2345],
+  ['0007.404S, 00014.070E', -0.1234, 0.2345],
+  ['44.1234,N,93.2345,W', 44.1234, -93.2345],
+  ['$GPGGA,123519,4407.404,N,09314.070,W,1,08,0.9,545.4,M,46.9,M,,*47', 44.1234, -93.2345],
+  ['https://osmand.net/map/#15/52.14/4.39', 52.14, 4.39],
+  ['https://comaps.at/-34.6139,-58.0405', -34.6139, -58.0405],
+  ['Here: https://maps.google.com/?q=61.4,25.7.', 61.4, 25.7],
+  ['geo:61.4,25.7 is the place', 61.4, 25.7],
+  ['Bob’s reef - 44.1234, -93.2345!', 44.1234, -93.2345],
+  ['Meet at 5pm at (-44.1234, 93.2345), 3 m deep 🎣', -44.1234, 93.2345],
+  ['Spot 12: 44.1234 -93.2345 12.5 ft', 44.1234, -93.2345],
+  ['Яма 58,4123 38,4456', 58.4123, 38.4456],
+  ["Mark 7 N 60°10.194' E 024°56.304'", 60.1699, 24.9384],
+  ["Wreck\n50°45'.950 N\n001°17'.900 W\nDepth 20 m", 50.7658333, -1.2983333],
 ])('also reads %j', (text, lat, lon) => expect(parseCoordinates(text)).toEqual(near(lat, lon)));
 
 test.each([
@@ -52,6 +77,22 @@ test.each([
   ['https://yandex.ru/maps/?ll=37.6,55.7', /no coordinates/],
   ['https://www.google.com/maps/place/Pike+Bay/@61.47,25.69,13z', /no coordinates/],
   ['geo:1,2;crs=moon', /WGS 84/],
+  ["52°31'N, 13°24'O", /E or W/],
+  ['N 52.5167 O 13.4000', /E or W/],
+  ['52.5167, 13.4000 O', /E or W/],
+  ['32U 514452 5747300', /UTM/],
+  ['32 N 514452mE 5747300mN', /UTM/],
+  ['32UNC1445247300', /MGRS/],
+  ['N44.07.40 W093.14.07', /seconds or decimals/],
+  ['N 60°10\'045" E 24°56\'030"', /seconds or decimals/],
+  ['44.1234, -93.2345 or 44.2345, -93.3456', /two positions/],
+  ['44.1234, 23.2345 north of the pier', /not a position/],
+  ['44.1234, 3.2345 Ouest', /not a position/],
+  ['Spot 12 44.1234 N 93.2345 W', /not a position/],
+  ['POINT(25.7316 61.4827)', /not a position/],
+  ['caught 2.5, 3.1 kg', /not a position/],
+  ['at44.1234, -93.2345', /not a position/],
+  ['https://omaps.app/o4B4pYZsRs/Bay', /no coordinates/],
   ['1'.repeat(1_000_000), /too long/],
 ])('refuses case %# with its cause', (text, cause) =>
   expect(parseCoordinates(text).error).toMatch(cause),
@@ -66,6 +107,16 @@ test('a field takes one angle or a whole position, and asks when it could be eit
   }
 });
 
+test.each(['60 70.5', '-33 151', '60,70.5', '60, 70.5', '60,10,194'])(
+  '%j in one field never replaces the other',
+  (text) => expect(readCoordinateField(text, 'lat').error).toMatch(/or a whole position/),
+);
+
+test.each(["50°45'.950 N", "50°45',950", "N 50°45'950", 'N50.45.950', '5045.950,N'])(
+  'a field reads %j alone',
+  (text) => expect(readCoordinateField(text, 'lat').value).toBeCloseTo(50.7658333, 6),
+);
+
 const micro = (limit) => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((n) => n / 1e6);
 const fixed = (degrees) => degrees.toFixed(6);
 const lettered = (degrees, letters) => `${fixed(Math.abs(degrees))}° ${letters[+(degrees < 0)]}`;
@@ -79,6 +130,12 @@ test.each([
   ['minutes', minutesText],
   ['minutes with commas', (point) => minutesText(point).replaceAll('.', ',')],
   ['minutes without symbols', (point) => minutesText(point).replace(/[°']/g, ' ').toLowerCase()],
+  ['a chart’s minutes', (point) => minutesText(point).replace(/(\.\d+)'/g, "'$1")],
+  ['a chart’s minutes with commas', (point) => minutesText(point).replace(/\.(\d+)'/g, "',$1")],
+  ['thousandths', (point) => minutesText(point).replace(/\.(\d+)'/g, "'$1")],
+  ['points for marks', (point) => minutesText(point).replaceAll('°', '.').replaceAll("'", '')],
+  ['NMEA', (point) => minutesText(point).replace(/(\w) (\d+)°(\S+)' ?/g, '$2$3,$1,')],
+  ['a message', ({ lat, lon }) => `Try WP3 at ${fixed(lat)}, ${fixed(lon)} before 9`],
   ['decimal commas', ({ lat, lon }) => `${fixed(lat)},${fixed(lon)}`.replaceAll('.', ',')],
   ['letters, longitude first', ({ lat, lon }) => `${lettered(lon, 'EW')} ${lettered(lat, 'NS')}`],
   ['seconds', ({ lat, lon }) => `${seconds(lat, 'NS')} ${seconds(lon, 'EW')}`],

@@ -9,10 +9,12 @@ const SHORT_LINK =
 const DECIMAL = String.raw`([+-]?\d+(?:\.\d+)?)`;
 
 /** Parameters that hold a pin, then those that hold only the middle of the view. */
-const PIN_PARAMETERS = ['coordinate', 'destination', 'daddr', 'query', 'q', 'marker'];
+const PIN_PARAMETERS = ['coordinate', 'destination', 'daddr', 'query', 'q', 'marker', 'pin'];
 const VIEW_PARAMETERS = ['ll', 'center', 'cp'];
 /** Other providers disagree on whether latitude comes first, so their views are not guessed at. */
-const LATITUDE_FIRST = /^([^/]*\.)?(google|apple|bing|waze|openstreetmap|osm)\./;
+const LATITUDE_FIRST = /^([^/]*\.)?(google|apple|bing|waze|openstreetmap|osm|osmand)\./;
+/** These put the pin at the start of the path. */
+const PIN_IN_PATH = /^(?:omaps\.app|comaps\.at|ge0\.me|share\.here\.com\/l)\/([^/?#]+)/i;
 
 function decode(text: string): string {
   return decodeURIComponent(text.replace(/\+/g, ' '));
@@ -44,7 +46,7 @@ function matched(text: string, pattern: string): Parsed | null {
 /** RFC 5870, with Android's `?q=`. */
 function parseGeo(link: string): Parsed {
   if (/;crs=(?!wgs84)/i.test(link)) return { error: 'This geo: link does not use WGS 84 degrees.' };
-  const own = matched(decode(link), `^[Gg][Ee][Oo]: ?${DECIMAL}, ?${DECIMAL}(?:$|[,;?])`);
+  const own = matched(decode(link), `^[Gg][Ee][Oo]: ?${DECIMAL}, ?${DECIMAL}(?:$|[,;?&#\\s])`);
   const placeholder = own !== null && 'lat' in own && own.lat === 0 && own.lon === 0;
   return positionIn(parameter(link, 'q')) ?? (placeholder ? null : own) ?? NO_POSITION;
 }
@@ -64,12 +66,13 @@ function parseWeb(link: string): Parsed {
   const firstOf = (names: string[]): Parsed | null =>
     names.map((name) => positionIn(parameter(link, name))).find(Boolean) ?? null;
   const place = /\/maps\/(?:place|search)\/([^/?@]+)/.exec(link)?.[1];
+  const inPath = place ?? PIN_IN_PATH.exec(address)?.[1];
 
   const pin =
     matched(link.replace(/%21/g, '!'), `!3d${DECIMAL}!4d${DECIMAL}`) ??
     named('mlat', 'mlon') ??
     firstOf(PIN_PARAMETERS) ??
-    positionIn(place ? decode(place) : null) ??
+    positionIn(inPath ? decode(inPath) : null) ??
     named('lat(?:itude)?', '(?:lng|lon(?:gitude)?)');
   if (pin) return pin;
 
@@ -78,7 +81,7 @@ function parseWeb(link: string): Parsed {
   return (
     firstOf(VIEW_PARAMETERS) ??
     matched(link, `/(?:@|%40)${DECIMAL}(?:,|%2[Cc])${DECIMAL}`) ??
-    matched(link, `[#&]map=[\\d.]+/${DECIMAL}/${DECIMAL}`) ??
+    matched(link, `(?:#|[#&]map=)[\\d.]+/${DECIMAL}/${DECIMAL}`) ??
     NO_POSITION
   );
 }
@@ -86,7 +89,8 @@ function parseWeb(link: string): Parsed {
 /** The position in a `geo:` or map link within the text, or null if it has no link. Never online. */
 export function parseLink(text: string): Parsed | null {
   const geo = /\bgeo:.*/i.exec(text)?.[0].trim();
-  const web = /(?:https?:\/\/|\b(?:www|maps)\.(?=[a-z]))\S+/i.exec(text)?.[0];
+  // A sentence's own punctuation may follow the link.
+  const web = /(?:https?:\/\/|\b(?:www|maps)\.(?=[a-z]))\S*[^\s.,;!]/i.exec(text)?.[0];
   try {
     return web ? parseWeb(web) : geo ? parseGeo(geo) : null;
   } catch (error) {

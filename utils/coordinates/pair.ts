@@ -7,9 +7,11 @@ export const LONGEST_PLAIN = 200;
 
 const EXAMPLE = 'like 61.4827, 25.7316';
 
+export type Halves = [Angle, Angle];
+
 /** Every way of cutting the text in two so that both halves are angles. */
-function cuts(text: string): [Angle, Angle][] {
-  const found: [Angle, Angle][] = [];
+function cuts(text: string): Halves[] {
+  const found: Halves[] = [];
   for (let at = 1; at < text.length; at++) {
     const insideNumber = /[\d.,][\d.]/.test(text.slice(at - 1, at + 1));
     if (insideNumber) continue;
@@ -29,7 +31,7 @@ function cuts(text: string): [Angle, Angle][] {
   return found;
 }
 
-function toPoint([first, second]: [Angle, Angle]): Parsed {
+function toPoint([first, second]: Halves): Parsed {
   const [lat, lon] =
     first.axis === 'lon' || second.axis === 'lat' ? [second, first] : [first, second];
   const error = angleFault(lat, 'lat') ?? angleFault(lon, 'lon');
@@ -38,9 +40,12 @@ function toPoint([first, second]: [Angle, Angle]): Parsed {
 
 /**
  * Reads a written position. A comma may be a decimal mark or the separator, so every reading is
- * tried, and the text is accepted only if they agree on one place.
+ * tried, and the text is accepted only if they agree on one place. `counts` narrows the readings.
  */
-export function parsePair(written: string): Parsed {
+export function parsePair(
+  written: string,
+  counts: (halves: Halves) => boolean = () => true,
+): Parsed {
   if (written.length > LONGEST_PLAIN) return { error: 'That is too long to be a position.' };
   const text = tidy(written);
   const single = matchAngle(text);
@@ -57,7 +62,7 @@ export function parsePair(written: string): Parsed {
     };
   }
 
-  const readings = cuts(text).map(toPoint);
+  const readings = cuts(text).filter(counts).map(toPoint);
   const points = readings.filter((reading) => 'lat' in reading);
   if (points.length === 0)
     return (

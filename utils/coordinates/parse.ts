@@ -1,17 +1,42 @@
 import type { Point } from '../geography';
 import type { Result } from '../result';
-import { angleFault, AXIS_NAMES, matchAngle, tidy, type Axis } from './angle';
+import { angleFault, AXIS_NAMES, matchAngle, plainMarks, tidy, type Axis } from './angle';
 import { parseLink } from './links';
 import { LONGEST_PLAIN, parsePair, type Parsed } from './pair';
+import { parseInProse } from './prose';
 
 const LONGEST_LINK = 2000;
+
+/** Notations that are known, and cannot be read without a guess or a conversion. */
+const UNREAD: [RegExp, string][] = [
+  [
+    /(?:^|[^\d.,])\d\d? ?[C-X](?:[ ,:E]*\d{6,7}\D[\D\d]{0,9}\d{6}| ?[A-Z]{2} ?\d{4})|\b(?:UTM|MGRS)\b/,
+    'That is a UTM or MGRS grid position. Set the device or map to degrees (WGS 84), and copy it again.',
+  ],
+  [
+    /\d[°'" ]*O(?:$|[ ,;.]+(?![A-Z]))|(?:^|[^A-Z])O ?\d/,
+    'O is east in German, but west in French and Spanish. Write E or W instead.',
+  ],
+  [
+    /(?:^|[^\d.])\d{1,3}\.\d\d\.\d\d(?![\d.])/,
+    `The last digits could be seconds or decimals of a minute. Write it like 44°07.40' or 44°07'40".`,
+  ],
+];
+
+function parseText(text: string): Parsed {
+  const plain = parsePair(text);
+  if ('lat' in plain) return plain;
+  const marks = plainMarks(text);
+  const unread = UNREAD.find(([pattern]) => pattern.test(marks));
+  return parseInProse(marks) ?? (unread ? { error: unread[1] } : plain);
+}
 
 /** Reads a whole position: degrees, minutes and seconds in their usual spellings, or a link. */
 export function parseCoordinates(text: string): Parsed {
   if (text.length > LONGEST_LINK)
     return { error: 'That is too long to be a position or a map link.' };
   if (text.trim() === '') return { error: 'Enter a position, like 61.4827, 25.7316.' };
-  return parseLink(text) ?? parsePair(text.trim());
+  return parseLink(text) ?? parseText(text.trim());
 }
 
 /** Reads a latitude or longitude field, which takes its own angle or a whole position. */
@@ -23,16 +48,18 @@ export function readCoordinateField(text: string, axis: Axis): Result<number | P
         'That could be one number or two. Remove the space, or put a semicolon between the two.',
     };
   }
-  const angle = text.length > LONGEST_PLAIN ? null : matchAngle(tidy(text));
+  const tidied = text.length > LONGEST_PLAIN ? '' : tidy(text);
+  const angle = matchAngle(tidied);
   const whole = parseCoordinates(text);
-  if (!angle) return 'error' in whole ? whole : { value: whole };
-
-  const fault = angleFault(angle, axis);
-  if ('error' in whole) return fault ? { error: fault } : { value: angle.degrees };
-  return fault
-    ? { value: whole }
-    : {
-        error:
-          'That could be degrees and minutes, or a whole position. Add ° after the degrees, or a semicolon between the two.',
-      };
+  if ('error' in whole) {
+    if (!angle) return whole;
+    const fault = angleFault(angle, axis);
+    return fault ? { error: fault } : { value: angle.degrees };
+  }
+  // A slip in one field must not replace the other.
+  return angle || /^[+-]?\d{1,3}[ ,]+\d+(?:[.,]\d+)?$/.test(tidied)
+    ? {
+        error: `That could be one ${AXIS_NAMES[axis].toLowerCase()} or a whole position. Write degrees and minutes (below 60) like 60°10.5', or put a semicolon between latitude and longitude.`,
+      }
+    : { value: whole };
 }
