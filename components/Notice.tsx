@@ -1,21 +1,40 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 type Props = {
   /** Nothing is drawn without it. */
   text: string | null | undefined | false;
+  /** More about it, behind a tap. */
+  detail?: string | null;
   alarm?: boolean;
   onDismiss?: () => void;
   testID?: string;
   children?: ReactNode;
 };
 
-export function Notice({ text, alarm, onDismiss, testID, children }: Props): ReactElement | null {
+export function Notice({
+  text,
+  detail,
+  alarm,
+  onDismiss,
+  testID,
+  children,
+}: Props): ReactElement | null {
+  const [open, setOpen] = useState(false);
   if (!text) return null;
   const tone = alarm ? 'alarm' : 'ink';
+  const line = (
+    <>
+      <Icon name={alarm ? 'warning' : 'information-circle'} size={20} tone={tone} />
+      <Text size="small" tone={tone} className="flex-1">
+        {text}
+      </Text>
+    </>
+  );
   return (
     <View
       testID={testID}
@@ -23,13 +42,23 @@ export function Notice({ text, alarm, onDismiss, testID, children }: Props): Rea
       aria-live="polite"
       className={`gap-2 rounded-xl border-2 bg-white p-3 ${alarm ? 'border-alarm' : 'border-ink'}`}
     >
-      <View className="flex-row gap-2">
-        <Icon name={alarm ? 'warning' : 'information-circle'} size={20} tone={tone} />
-        <Text size="small" tone={tone} className="flex-1">
-          {text}
-        </Text>
-        {onDismiss && <Button iconOnly icon="close" label="Dismiss" onPress={onDismiss} />}
-      </View>
+      {detail ? (
+        <Tappable
+          role="button"
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+          className="-m-3 min-h-11 flex-row items-center gap-2 px-2 py-1 active:opacity-60"
+        >
+          {line}
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} tone={tone} />
+        </Tappable>
+      ) : (
+        <View className="flex-row gap-2">
+          {line}
+          {onDismiss && <Button iconOnly icon="close" label="Dismiss" onPress={onDismiss} />}
+        </View>
+      )}
+      {open && !!detail && <Text size="small">{detail}</Text>}
       {children}
     </View>
   );

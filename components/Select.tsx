@@ -44,7 +44,7 @@ export function Select<T extends string>({
 
   const face = (
     <View aria-hidden className="min-h-11 flex-row items-center gap-1 px-3">
-      <Text strong numberOfLines={1} className="flex-1">
+      <Text strong numberOfLines={2} className="flex-1">
         {chosen}
       </Text>
       <Icon name="chevron-down" size={18} />

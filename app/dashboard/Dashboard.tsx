@@ -4,6 +4,7 @@ import { RefreshControl, View, type ScrollView } from 'react-native';
 import { DeviceNotices } from '@/components/dashboard/DeviceNotices';
 import { Outlook } from '@/components/dashboard/Outlook';
 import { Shortcut } from '@/components/dashboard/Shortcut';
+import { useTopOnArrival } from '@/components/dashboard/useTopOnArrival';
 import { NoPlace } from '@/components/place/NoPlace';
 import { Screen } from '@/components/Screen';
 import { useForecast } from '@/context/useForecast';
@@ -18,16 +19,20 @@ export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactE
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
 
-  // After "forecast here", the index is what the user came for.
-  const spotName = place?.kind === 'spot' && place.name;
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [spotName]);
+  // A position that moves is still the same choice.
+  useTopOnArrival(scroller, !place || place.kind === 'position' ? '' : `${place.lat},${place.lon}`);
   useEffect(() => {
     const afterFirstPaint = setTimeout(preload, 100);
     return () => clearTimeout(afterFirstPaint);
   }, [preload]);
 
   const shortcuts = (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
+      <Shortcut
+        icon="add-circle-outline"
+        label="Log catch"
+        onPress={() => navigation.navigate('CatchForm', {})}
+      />
       {place && (
         <Shortcut
           icon="partly-sunny-outline"
@@ -54,6 +59,14 @@ export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactE
         <Outlook
           place={place}
           onOpen={(screen) => navigation.navigate(screen)}
+          onPlan={(date, note) =>
+            navigation.navigate('PlanForm', {
+              date,
+              note,
+              spotId: place.kind === 'spot' ? place.id : undefined,
+            })
+          }
+          onGuide={(id) => navigation.navigate('Guide', { id })}
           shortcuts={shortcuts}
         />
       ) : (

@@ -1,103 +1,82 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '@/context/useFormats';
-import type { FeedingPeriod } from '@/utils/astronomy';
+import { useSpeciesChoices } from '@/context/useSpeciesChoices';
+import type { AdviceInput } from '@/utils/bite/advice';
+import { cautionsNow } from '@/utils/bite/cautions';
 import type { Bite } from '@/utils/bite/forecast';
-import { moonText } from '@/utils/bite/readings';
-import type { Formats } from '@/utils/formats';
-import { capitalised } from '@/utils/text';
-import { skyClockText, relativeDayText, spanText } from '@/utils/time';
-import { trendOf } from '@/utils/weather/pressure';
+import { dragText } from '@/utils/bite/readings';
 import { Card } from '../Card';
-import { Fact } from '../Fact';
-import { Icon } from '../Icon';
-import { MoonIcon } from '../MoonIcon';
+import { Select } from '../Select';
 import { Text } from '../Text';
-import { GRADE_TONES } from '../theme';
+import { GRADE_TONES, palette } from '../theme';
+import { Cautions } from './Cautions';
+import { Explained } from './Explained';
+import { Glance } from './Glance';
 
 type Props = {
+  input: AdviceInput;
   bite: Bite;
-  lat: number;
-  periods: FeedingPeriod[];
-  advice: string;
-  age: string;
-  notice: ReactNode;
+  onAim: (speciesId: string) => void;
+  /** The weather's age and state. */
   children: ReactNode;
 };
 
-const ARROWS = { rising: -45, steady: 0, falling: 45 };
+const ROUGH = { borderStyle: 'dashed', backgroundColor: palette.mist } as const;
 
-function nextText(
-  periods: FeedingPeriod[],
-  kind: FeedingPeriod['kind'],
-  now: number,
-  formats: Formats,
-): string {
-  const next = periods.find((period) => period.kind === kind);
-  if (!next) return 'None within two days';
-  return next.start <= now
-    ? `Now, until ${skyClockText(next.end, formats)}`
-    : `${capitalised(relativeDayText(next.start, now))} ${spanText(next, formats)}`;
-}
-
-export function BiteCard({
-  bite,
-  lat,
-  periods,
-  advice,
-  age,
-  notice,
-  children,
-}: Props): ReactElement {
-  const formats = useFormats();
-  const tone = GRADE_TONES[bite.grade];
-  const trend = bite.pressureChangeHpa === null ? null : trendOf(bite.pressureChangeHpa);
+/** The answer for now. An index by moon and season alone has no colour, and a broken border. */
+export function BiteCard({ input, bite, onAim, children }: Props): ReactElement {
+  const cautions = cautionsNow(input, useFormats());
+  const tone = bite.hour ? GRADE_TONES[bite.grade] : 'slate';
+  const drag = cautions.length === 0 && dragText(bite);
   return (
-    <Card>
-      {children}
-      <View className="flex-row items-center justify-center gap-3">
-        <Text testID="bite-index" size="giant" strong tone={tone} maxFontSizeMultiplier={1.1}>
-          {bite.index}
-        </Text>
-        <View className="shrink">
-          <Text testID="bite-label" size="huge" strong tone={tone} maxFontSizeMultiplier={1.2}>
-            {bite.grade}
+    <Card tight style={bite.hour ? null : ROUGH}>
+      <View className="flex-row items-center gap-3">
+        <Explained terms={['index']}>
+          <Text
+            testID="bite-index"
+            size="giant"
+            strong={!!bite.hour}
+            tone={tone}
+            maxFontSizeMultiplier={1}
+          >
+            {bite.index}
           </Text>
-          <Text size="small" tone="slate">
-            {bite.hour ? 'bite, out of 100' : 'by moon and season'}
-          </Text>
+        </Explained>
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text
+              testID="bite-label"
+              size="huge"
+              strong={!!bite.hour}
+              tone={tone}
+              maxFontSizeMultiplier={1}
+            >
+              {bite.grade}
+            </Text>
+            {!bite.hour && (
+              <Text testID="bite-rough" size="small" strong tone="slate">
+                by moon and season
+              </Text>
+            )}
+          </View>
+          <Select
+            testID="species-picker"
+            label="Target species"
+            choices={useSpeciesChoices()}
+            value={input.species.id}
+            onChange={onAim}
+          />
         </View>
       </View>
-      <Text testID="bite-advice" strong className="text-center">
-        {advice}
-      </Text>
-      <Text testID="data-age" size="small" tone="slate" className="text-center">
-        {age}
-      </Text>
-      {notice}
-      <View className="mt-1 gap-1 border-t border-ink/20 pt-3">
-        <Fact
-          testID="pressure-trend"
-          label="Pressure"
-          value={capitalised(trend ?? 'unknown')}
-          icon={trend && <Icon name="arrow-forward" size={20} turnDeg={ARROWS[trend]} />}
-        />
-        <Fact
-          label="Moon"
-          value={moonText(bite.phase)}
-          icon={<MoonIcon phase={bite.phase} lat={lat} />}
-        />
-        <Fact
-          testID="next-major"
-          label="Next major"
-          value={nextText(periods, 'major', bite.time, formats)}
-        />
-        <Fact
-          testID="next-minor"
-          label="Next minor"
-          value={nextText(periods, 'minor', bite.time, formats)}
-        />
-      </View>
+      <Cautions testID="forecast-caution" cautions={cautions} />
+      {drag && (
+        <Text testID="bite-drag" size="small">
+          {drag}
+        </Text>
+      )}
+      <Glance bite={bite} place={input} />
+      {children}
     </Card>
   );
 }

@@ -1,88 +1,103 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useBiteInput } from '@/context/useBiteInput';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormats } from '@/context/useFormats';
 import { useTarget } from '@/context/useTarget';
+import { useTask } from '@/context/useTask';
+import { useTimelineInput } from '@/context/useTimelineInput';
 import { useWeatherStatus } from '@/context/useWeatherStatus';
 import type { Place } from '@/services/location/places';
-import { comingPeriods } from '@/utils/astronomy';
-import { adviceText, comingHours } from '@/utils/bite/outlook';
-import { SPECIES_CHOICES } from '@/utils/content/species';
-import { dataAgeText, weatherNotice } from '@/utils/weather/status';
-import { ListRow } from '../ListRow';
+import { biteFor, knownConditions } from '@/utils/bite/forecast';
+import type { CalendarDate } from '@/utils/time';
+import { dataAgeText, weatherHeadline, weatherNotice } from '@/utils/weather/status';
+import { Button } from '../Button';
+import { ClockNote } from '../ClockNote';
 import { Notice } from '../Notice';
-import { placeText } from '../place/placeText';
 import { UsePositionButton } from '../place/UsePositionButton';
-import { Select } from '../Select';
-import { RefreshButton } from '../weather/RefreshButton';
+import { Text } from '../Text';
+import { WaterReminder } from '../weather/WaterReminder';
 import { WeatherCredit } from '../weather/WeatherCredit';
+import { AdviceCard } from './AdviceCard';
 import { BiteCard } from './BiteCard';
 import { FactorCard } from './FactorCard';
-import { HourStrip } from './HourStrip';
+import { Later } from './Later';
+import { MoonCard } from './MoonCard';
+import { PlaceBar } from './PlaceBar';
+import { SpeciesCard } from './SpeciesCard';
+import { WeekCard } from './WeekCard';
 
 type Props = {
   place: Place;
   shortcuts: ReactNode;
-  onOpen: (screen: 'Place' | 'Water' | 'Weather') => void;
+  onOpen: (screen: 'Place' | 'Water' | 'Weather' | 'Compare') => void;
+  onPlan: (date: CalendarDate, note: string) => void;
+  onGuide: (id: string) => void;
 };
 
-/** The dashboard once there is a place to forecast for. */
-export function Outlook({ place, onOpen, shortcuts }: Props): ReactElement {
+/** The dashboard once there is a place. The index is drawn first, and the rest follows in parts. */
+export function Outlook({ place, shortcuts, onOpen, onPlan, onGuide }: Props): ReactElement {
   const formats = useFormats();
-  const { units } = formats;
   const { species, aimAt } = useTarget();
   const status = useWeatherStatus(place);
-  const input = useBiteInput(place.lat, status.snapshot);
-  // The index is drawn first, and what lies below it a moment later.
-  const detailed = useDeferredValue(true, false);
+  const input = useTimelineInput(place, status.snapshot);
+  const conditions = knownConditions(input);
+  const bite = biteFor(conditions, species);
 
-  const periods = comingPeriods(place, input.now);
-  const hours = comingHours(input, periods);
-  const { bite } = hours[0];
-  const { name, detail } = placeText(place, input.now, formats);
+  const keeping = useTask();
+  function aim(id: string): void {
+    // Outside the task, which would drop a choice made while the last is being kept.
+    const kept = aimAt(id);
+    keeping.run(() => kept);
+  }
 
   return (
     <>
-      <ListRow
-        testID="forecast-place"
-        icon="location"
-        title={name}
-        detail={detail}
-        onPress={() => onOpen('Place')}
-      />
-      <BiteCard
-        bite={bite}
-        lat={place.lat}
-        periods={periods}
-        advice={adviceText(hours, input.now, formats)}
-        age={dataAgeText(status, formats)}
-        notice={<Notice testID="forecast-notice" text={weatherNotice(status, units)} />}
-      >
-        <View className="flex-row items-center gap-2">
-          <Select
-            testID="species-picker"
-            label="Target species"
-            className="flex-1"
-            choices={SPECIES_CHOICES}
-            value={species.id}
-            onChange={aimAt}
-          />
-          <RefreshButton testID="forecast-refresh" />
-        </View>
+      <PlaceBar place={place} onPress={() => onOpen('Place')} />
+      <BiteCard input={{ ...input, species }} bite={bite} onAim={aim}>
+        <Notice
+          testID="forecast-notice"
+          text={weatherHeadline(status, formats.units)}
+          detail={weatherNotice(status, formats.units)}
+        />
+        <Text testID="data-age" size="tiny" tone="slate">
+          {dataAgeText(status, formats)}
+        </Text>
       </BiteCard>
-      {place.kind !== 'position' && <UsePositionButton testID="forecast-my-position" />}
-      {detailed && (
-        <>
-          <HourStrip hours={hours} />
-          {shortcuts}
-          <FactorCard
-            bite={bite}
-            species={species}
-            onOpen={(factor) => onOpen(factor === 'water' ? 'Water' : 'Weather')}
+      <Notice
+        alarm
+        text={keeping.problem && `The species will not be remembered. ${keeping.problem}`}
+        onDismiss={keeping.dismiss}
+      />
+      <Later>
+        <AdviceCard input={input} species={species} />
+        <ClockNote place={place} />
+        <WaterReminder onChange={() => onOpen('Water')} />
+        {shortcuts}
+        {place.kind !== 'position' && <UsePositionButton testID="forecast-my-position" />}
+        <Later>
+          <WeekCard input={input} species={species} onPlan={onPlan} />
+          <Button
+            testID="compare-open"
+            icon="podium-outline"
+            label="Compare my spots"
+            onPress={() => onOpen('Compare')}
           />
-          <WeatherCredit />
-        </>
-      )}
+          <MoonCard bite={bite} place={place} />
+          <Later>
+            <SpeciesCard
+              conditions={conditions}
+              chosen={species}
+              place={place}
+              onAim={aim}
+              onGuide={onGuide}
+            />
+            <FactorCard
+              bite={bite}
+              species={species}
+              onOpen={(factor) => onOpen(factor === 'water' ? 'Water' : 'Weather')}
+            />
+            <WeatherCredit />
+          </Later>
+        </Later>
+      </Later>
     </>
   );
 }

@@ -21,3 +21,11 @@ export function skyOver({ lat, lon }: Point, { start, end }: Span): Sky {
   }
   return { daylight, periods: feedingPeriods(events) };
 }
+
+/** Whether the Sun is up, and when that changes: null if not within a day. */
+export function sunFrom(point: Point, now: number): { up: boolean; until: number | null } {
+  const sun = skyOver(point, { start: now, end: now }).daylight.find(({ end }) => end > now);
+  const up = sun !== undefined && sun.start <= now;
+  const until = up ? sun.end : (sun?.start ?? Infinity);
+  return { up, until: until === Infinity ? null : until };
+}

@@ -134,7 +134,10 @@ export function biteFor(conditions: Conditions, species: Species): Bite {
 }
 
 /** The conditions at `time`, from what is known now. */
-export function knownConditions(input: BiteInput, time: number = input.now): Conditions {
+export function knownConditions(
+  input: Omit<BiteInput, 'species'>,
+  time: number = input.now,
+): Conditions {
   const { snapshot, now } = input;
   return conditionsAt(
     input,

@@ -1,6 +1,7 @@
 import { overlaps } from '../astronomy';
 import { roundTo } from '../numbers';
 import { HOUR, type Span } from '../time';
+import { skyOf } from '../weather/sky';
 import { isExpired, type WeatherHour, type WeatherSnapshot } from '../weather/snapshot';
 
 export type HazardKind = 'thunder' | 'wind' | 'freezing-rain' | 'cold';
@@ -12,17 +13,15 @@ export type Hazard = Span & { kind: HazardKind; rows: WeatherHour[] };
 const STRONG_WIND_MS = 10.8;
 const GALE_MS = 17.2;
 const SEVERE_COLD_C = -10;
-/** WMO code table 4677. */
-const FREEZING_CODES = [56, 57, 66, 67];
 
 /** Two decimals shed the noise of a change of units. */
 const clean = (value: number | null): number => (value === null ? NaN : roundTo(value, 2));
 
 /** Gravest first. */
 const TESTS: Record<HazardKind, (row: WeatherHour) => boolean> = {
-  thunder: ({ weatherCode }) => weatherCode !== null && weatherCode >= 95 && weatherCode <= 99,
+  thunder: ({ weatherCode }) => skyOf(weatherCode) === 'thunder',
   wind: ({ windMs, gustMs }) => clean(windMs) > STRONG_WIND_MS || clean(gustMs) >= GALE_MS,
-  'freezing-rain': ({ weatherCode }) => FREEZING_CODES.includes(weatherCode ?? 0),
+  'freezing-rain': ({ weatherCode }) => skyOf(weatherCode) === 'freezing rain',
   cold: ({ tempC }) => clean(tempC) <= SEVERE_COLD_C,
 };
 

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { gradeOf, type Conditions } from '@/utils/bite/forecast';
+import { bestSpecies } from '@/utils/bite/ranking';
+import { GUIDES, SEASONS } from '@/utils/content/guides';
+import { regionOf, type Species } from '@/utils/content/species';
+import type { Point } from '@/utils/geography';
+import { capitalised } from '@/utils/text';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { GRADE_TONES } from '../theme';
+import { ExplainedHeading } from './Explained';
+
+type Props = {
+  conditions: Conditions;
+  chosen: Species;
+  place: Point;
+  onAim: (speciesId: string) => void;
+  onGuide: (id: string) => void;
+};
+
+const GROUPS = [
+  { group: 'predator', name: 'Predators' },
+  { group: 'whitefish', name: 'Whitefish' },
+] as const;
+
+/** What else is worth fishing for in the same kind of water. A tap makes it the target. */
+export function SpeciesCard({ conditions, chosen, place, onAim, onGuide }: Props): ReactElement {
+  const best = bestSpecies(conditions, chosen, regionOf(place));
+  const [water] = chosen.waters;
+  // Spring begins with March.
+  const season = SEASONS[Math.floor(((conditions.month + 10) % 12) / 3)];
+  const guide = GUIDES.find((each) => each.waterType === water && each.season === season);
+
+  return (
+    <Card tight testID="species-card">
+      <ExplainedHeading
+        title={`Best now ${water === 'sea' ? 'at sea' : `in ${water}s`}`}
+        terms={['whitefish']}
+      />
+      <View className="flex-row gap-4">
+        {GROUPS.map(({ group, name }) => (
+          <View key={group} className="flex-1">
+            <Text size="small" tone="slate" className="pb-1">
+              {name}
+            </Text>
+            {best[group].map(({ species, index }) => (
+              <Tappable
+                key={species.id}
+                testID={`best-${group}`}
+                role="button"
+                accessibilityHint="Makes it the target"
+                onPress={() => onAim(species.id)}
+                className="min-h-11 flex-row items-center gap-1 border-t border-ink/20 active:opacity-60"
+              >
+                <Text size="small" strong={species === chosen} className="flex-1">
+                  {species.name}{' '}
+                </Text>
+                <Text strong tone={conditions.hour ? GRADE_TONES[gradeOf(index)] : 'slate'}>
+                  {index}
+                </Text>
+              </Tappable>
+            ))}
+          </View>
+        ))}
+      </View>
+      {guide && (
+        <ListRow
+          testID="season-guide"
+          icon="book-outline"
+          title={guide.title}
+          detail={`${capitalised(season)} ${water} guide`}
+          onPress={() => onGuide(guide.id)}
+        />
+      )}
+      <Text size="tiny" tone="slate">
+        {!conditions.hour && 'By moon and season only. '}The values for each fish are model
+        estimates.
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
+import type { DayAdvice } from '@/utils/bite/advice';
+import { hazardsText, windowText } from '@/utils/bite/adviceText';
+import { dayWeather, weekdayText } from '@/utils/bite/days';
+import { gradeOf } from '@/utils/bite/forecast';
+import { compassPoint } from '@/utils/geography';
+import { capitalised } from '@/utils/text';
+import { windSpeedText } from '@/utils/units';
+import { skyOf } from '@/utils/weather/sky';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { GRADE_TONES } from '../theme';
+import { SkyIcon } from '../weather/SkyIcon';
+
+type Props = { day: DayAdvice; now: number; best: boolean; onPress: () => void };
+
+export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
+  const formats = useFormats();
+  const { window, hazards } = day;
+  const { sky, wind } = dayWeather(day);
+  const notes = [
+    sky && skyOf(sky.weatherCode),
+    wind?.windMs != null &&
+      `${wind.windDirDeg === null ? 'wind' : compassPoint(wind.windDirDeg)} ${windSpeedText(wind.windMs, formats.units)}`,
+    window?.afterDark && 'after dark',
+  ].filter(Boolean);
+
+  return (
+    <Tappable
+      testID="week-day"
+      role="button"
+      onPress={onPress}
+      className={`-mx-3 min-h-12 flex-row items-center gap-2 border-t border-ink/20 py-1.5 pl-3 pr-2 active:opacity-60 ${best ? 'bg-white' : ''}`}
+    >
+      <View className="min-w-12">
+        <Text strong>{weekdayText(day, now)}</Text>
+        <Text size="tiny" tone="slate">
+          {format(day.span.start, 'd MMM')}
+        </Text>
+      </View>
+      {sky && <SkyIcon code={sky.weatherCode} night={window?.afterDark} />}
+      <View className="flex-1">
+        <Text testID="week-window" size={window ? 'body' : 'small'} strong={!!window}>
+          {windowText(day, formats)}
+        </Text>
+        {notes.length > 0 && (
+          <Text size="tiny" tone="slate">
+            {capitalised(notes.join(' · '))}
+          </Text>
+        )}
+        {hazards.length > 0 && (
+          <View className="flex-row items-center gap-1">
+            <Icon name="warning" size={14} tone="alarm" />
+            <Text testID="week-hazard" size="tiny" strong tone="alarm" className="shrink">
+              {hazardsText(hazards)}
+            </Text>
+          </View>
+        )}
+      </View>
+      {window && (
+        <View className="items-end">
+          <Text testID="week-index" size="large" strong tone={GRADE_TONES[gradeOf(window.index)]}>
+            {window.index}
+          </Text>
+          {best && (
+            <Text testID="week-best" size="tiny" strong tone="moss">
+              Best
+            </Text>
+          )}
+        </View>
+      )}
+      <Icon name="chevron-forward" size={16} />
+    </Tappable>
+  );
+}

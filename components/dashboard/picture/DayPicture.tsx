@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
+import { useNow } from '@/context/useNow';
+import { overlaps } from '@/utils/astronomy';
+import type { Advice } from '@/utils/bite/advice';
+import { pictureOf } from '@/utils/bite/picture';
+import { hourText, pictureText } from '@/utils/bite/pictureText';
+import type { Species } from '@/utils/content/species';
+import { clamp } from '@/utils/numbers';
+import { HOUR } from '@/utils/time';
+import { arrowKeys } from './arrowKeys';
+import { Drawing } from './Drawing';
+import { frameOf, HEIGHT } from './frame';
+import { HourDetail } from './HourDetail';
+import { Key } from './Key';
+import { useScrub } from './useScrub';
+
+type Props = { advice: Advice; species: Species; testID: string };
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** The index over a day. To a finger, a keyboard and a screen reader it is one slider of hours. */
+export function DayPicture({ advice, species, testID }: Props): ReactElement {
+  const [formats, now] = [useFormats(), useNow()];
+  const [width, setWidth] = useState(0);
+  // Kept as a time, so that it stays on its hour as the hours move on.
+  const [touchedStart, setTouchedStart] = useState<number | null>(null);
+
+  const { hours, indexes } = advice;
+  const picture = pictureOf(advice);
+  const frame = frameOf(picture, width);
+  const first = hours.findIndex((hour) => overlaps(hour, picture.span));
+  const last = hours.findLastIndex((hour) => overlaps(hour, picture.span));
+  const found = hours.findIndex(({ start }) => start === touchedStart);
+  const at = found >= first && found <= last ? found : null;
+
+  const select = (i: number): void => setTouchedStart(hours[clamp(i, first, last)].start);
+  const step = (by: number): void => select(at === null ? first : at + by);
+  const scrub = useScrub((x) => select(Math.floor((frame.timeAt(x) - hours[0].start) / HOUR)));
+  const words = hourText(advice, at ?? first, now, formats);
+
+  return (
+    <View className="gap-1">
+      <View
+        testID={testID}
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={pictureText(advice, picture, formats)}
+        aria-valuemin={first}
+        aria-valuemax={last}
+        aria-valuenow={at ?? first}
+        aria-valuetext={Object.values(words).filter(Boolean).join('. ')}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          step(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+        }
+        style={{ height: HEIGHT }}
+        className="web:cursor-pointer web:touch-pan-y web:select-none"
+        {...scrub}
+        {...arrowKeys(step)}
+      >
+        <View aria-hidden style={{ pointerEvents: 'none', position: 'absolute' }}>
+          {width > 0 && (
+            <Drawing
+              picture={picture}
+              frame={frame}
+              window={advice.window}
+              now={now}
+              touched={
+                at === null ? null : { time: hours[at].start + HOUR / 2, index: indexes[at] }
+              }
+            />
+          )}
+        </View>
+      </View>
+      <Key picture={picture} />
+      {at !== null && (
+        <HourDetail
+          words={words}
+          conditions={hours[at].conditions}
+          species={species}
+          onEarlier={at > first ? () => step(-1) : undefined}
+          onLater={at < last ? () => step(1) : undefined}
+          onClose={() => setTouchedStart(null)}
+        />
+      )}
+    </View>
+  );
+}

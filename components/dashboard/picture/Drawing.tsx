@@ -1,0 +1,145 @@
+import { Fragment, type ReactElement } from 'react';
+import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { useFormats } from '@/context/useFormats';
+import type { Picture } from '@/utils/bite/picture';
+import { clamp } from '@/utils/numbers';
+import { hourLabel, type Span } from '@/utils/time';
+import { FONTS, palette } from '../../theme';
+import { curvePath, FLOOR, HEIGHT, LEFT, PERIODS, TOP, type Frame } from './frame';
+import { Major, Minor, Night, Unsafe, type Box } from './marks';
+
+type Props = {
+  picture: Picture;
+  frame: Frame;
+  window: Span | null;
+  now: number;
+  touched: { time: number; index: number } | null;
+};
+
+const LABEL = { fill: palette.slate, fontFamily: FONTS.body, fontSize: 12 };
+const STRONG = { ...LABEL, fontFamily: FONTS.strong, textAnchor: 'middle' } as const;
+/** Labels closer than this would touch. */
+const ROOM = 36;
+
+export function Drawing({ picture, frame, window, now, touched }: Props): ReactElement {
+  const formats = useFormats();
+  const { span, scale, curves, nights, unsafe, periods } = picture;
+  const { x, y, across, width } = frame;
+  const column = (part: Span): Box => ({ ...across(part), y: TOP, height: FLOOR - TOP });
+  const inside = (at: number): number => clamp(at, LEFT, width - 15);
+  const crowded = formats.hour12 && x(picture.ticks[1]) - x(picture.ticks[0]) < ROOM + 4;
+  const ticks = picture.ticks.filter((time) => !crowded || new Date(time).getHours() % 6 === 0);
+  const bestAt = window && inside(x((window.start + window.end) / 2));
+  const nowAt = now >= span.start && now < span.end ? x(now) : null;
+
+  return (
+    <Svg width={width} height={HEIGHT}>
+      <Rect {...column(span)} fill={palette.white} />
+      {nights.map((night) => (
+        <Night key={night.start} {...column(night)} />
+      ))}
+      {unsafe.map((hours) => (
+        <Unsafe key={hours.start} {...column(hours)} />
+      ))}
+      {scale.map((index) => (
+        <Fragment key={index}>
+          <Line
+            x1={LEFT}
+            x2={x(span.end)}
+            y1={y(index)}
+            y2={y(index)}
+            stroke={palette.ink}
+            strokeOpacity={0.2}
+          />
+          <SvgText {...LABEL} x={LEFT - 4} y={y(index) + 4} textAnchor="end">
+            {index}
+          </SvgText>
+        </Fragment>
+      ))}
+      {window && (
+        <Rect
+          {...column(window)}
+          rx={4}
+          fill={palette.moss}
+          fillOpacity={0.2}
+          stroke={palette.moss}
+          strokeWidth={2}
+        />
+      )}
+      {bestAt !== null && (
+        <SvgText {...STRONG} x={bestAt} y={TOP - 5} fill={palette.moss}>
+          Best
+        </SvgText>
+      )}
+      {nowAt !== null && (
+        <>
+          <Line
+            x1={nowAt}
+            x2={nowAt}
+            y1={TOP}
+            y2={FLOOR}
+            stroke={palette.ink}
+            strokeDasharray="2 2"
+          />
+          {(bestAt === null || Math.abs(bestAt - nowAt) > ROOM - 4) && (
+            <SvgText {...STRONG} x={inside(nowAt)} y={TOP - 5}>
+              Now
+            </SvgText>
+          )}
+        </>
+      )}
+      {curves.map(({ hasWeather, points }) => (
+        <Path
+          key={points[0].time}
+          d={curvePath(points, frame)}
+          fill="none"
+          stroke={hasWeather ? palette.ink : palette.slate}
+          strokeWidth={hasWeather ? 3 : 2}
+          strokeDasharray={hasWeather ? undefined : '5 4'}
+        />
+      ))}
+      {periods.map((period) => {
+        const Mark = period.kind === 'major' ? Major : Minor;
+        return (
+          <Mark
+            key={period.kind + period.start + period.end}
+            {...across(period)}
+            y={PERIODS}
+            height={7}
+          />
+        );
+      })}
+      {ticks.map((time) => (
+        <SvgText
+          key={time}
+          {...LABEL}
+          x={formats.hour12 ? inside(x(time)) : Math.min(x(time), width - 8)}
+          y={HEIGHT - 2}
+          textAnchor="middle"
+        >
+          {hourLabel(time, formats)}
+        </SvgText>
+      ))}
+      {touched && (
+        <>
+          <Line
+            x1={x(touched.time)}
+            x2={x(touched.time)}
+            y1={TOP}
+            y2={FLOOR}
+            stroke={palette.ink}
+            strokeWidth={2}
+          />
+          <Circle
+            cx={x(touched.time)}
+            cy={y(touched.index)}
+            r={5}
+            fill={palette.white}
+            stroke={palette.ink}
+            strokeWidth={3}
+          />
+        </>
+      )}
+    </Svg>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
+import { biteFor, type Conditions } from '@/utils/bite/forecast';
+import type { HourText } from '@/utils/bite/pictureText';
+import { costText, FACTOR_NAMES, factorReadings, pointsLost } from '@/utils/bite/readings';
+import type { Species } from '@/utils/content/species';
+import { capitalised } from '@/utils/text';
+import { rainText, windSpeedText } from '@/utils/units';
+import { skyOf } from '@/utils/weather/sky';
+import { Button } from '../../Button';
+import { Text } from '../../Text';
+import { GRADE_TONES } from '../../theme';
+
+type Props = {
+  words: HourText;
+  conditions: Conditions;
+  species: Species;
+  /** Missing at an end of the picture. */
+  onEarlier?: () => void;
+  onLater?: () => void;
+  onClose: () => void;
+};
+
+/** One hour of the picture: its index, its weather and its factors. */
+export function HourDetail({
+  words,
+  conditions,
+  species,
+  onEarlier,
+  onLater,
+  onClose,
+}: Props): ReactElement {
+  const formats = useFormats();
+  const bite = biteFor(conditions, species);
+  const { hour } = bite;
+  const readings = factorReadings(bite, species, formats);
+  const points = pointsLost(bite);
+  const weather = [
+    hour && skyOf(hour.weatherCode),
+    hour?.gustMs != null && `gusts ${windSpeedText(hour.gustMs, formats.units)}`,
+    !!hour?.rainMm && rainText(hour.rainMm, formats.units),
+  ].filter(Boolean);
+
+  return (
+    <View testID="hour-detail" className="mt-1 gap-1 rounded-xl border-2 border-ink bg-white p-2">
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1" aria-live="polite">
+          <Text size="small" tone="slate">
+            {words.when}
+          </Text>
+          <Text testID="hour-index" strong tone={hour ? GRADE_TONES[bite.grade] : 'slate'}>
+            {words.figure}
+          </Text>
+        </View>
+        <Button
+          iconOnly
+          repeats
+          icon="chevron-back"
+          label="Earlier hour"
+          disabled={!onEarlier}
+          onPress={() => onEarlier?.()}
+        />
+        <Button
+          iconOnly
+          repeats
+          icon="chevron-forward"
+          label="Later hour"
+          disabled={!onLater}
+          onPress={() => onLater?.()}
+        />
+        <Button iconOnly icon="close" label="Close the hour" onPress={onClose} />
+      </View>
+      {!!words.warning && (
+        <Text size="small" strong tone="alarm">
+          {words.warning}
+        </Text>
+      )}
+      {!!words.marks && (
+        <Text size="small" strong>
+          {words.marks}
+        </Text>
+      )}
+      {weather.length > 0 && <Text size="small">{capitalised(weather.join(' · '))}</Text>}
+      {bite.factors.map(
+        ({ id, score }, i) =>
+          score !== null && (
+            <View key={id} className="flex-row gap-2 border-t border-ink/20 pt-1">
+              <Text size="small" tone="slate" className="flex-1">
+                <Text size="small" strong>
+                  {FACTOR_NAMES[id]}
+                </Text>{' '}
+                {readings[id]}
+              </Text>
+              <Text size="small" strong={points[i] > 0} tone={points[i] > 0 ? 'amber' : 'slate'}>
+                {costText(points[i])}
+              </Text>
+            </View>
+          ),
+      )}
+    </View>
+  );
+}

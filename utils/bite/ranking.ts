@@ -1,0 +1,28 @@
+import { SPECIES, type Region, type Species } from '../content/species';
+import { indexFor, type Conditions } from './forecast';
+
+export type Ranked = { species: Species; index: number };
+
+const SHOWN = 3;
+
+/**
+ * The best of each group in the chosen species' main water. They are the region's fish, or where
+ * the chosen one is not from there, those of its own regions.
+ */
+export function bestSpecies(
+  conditions: Conditions,
+  chosen: Species,
+  region: Region | null,
+): Record<Species['group'], Ranked[]> {
+  const regions = region && chosen.regions.includes(region) ? [region] : chosen.regions;
+  const ranked = SPECIES.filter(
+    (species) =>
+      species.waters.includes(chosen.waters[0]) &&
+      species.regions.some((home) => regions.includes(home)),
+  )
+    .map((species) => ({ species, index: indexFor(conditions, species) }))
+    .sort((a, b) => b.index - a.index);
+  const top = (group: Species['group']): Ranked[] =>
+    ranked.filter(({ species }) => species.group === group).slice(0, SHOWN);
+  return { predator: top('predator'), whitefish: top('whitefish') };
+}
