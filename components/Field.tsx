@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { selectAll } from './selectAll';
 import { Text } from './Text';
 import { palette } from './theme';
 
@@ -47,17 +48,33 @@ export type InputProps = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-export function Input({ label, invalid, className = '', ...rest }: InputProps): ReactElement {
+export function Input({
+  label,
+  invalid,
+  className = '',
+  selectTextOnFocus,
+  onFocus,
+  ref,
+  ...rest
+}: InputProps): ReactElement {
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
   return (
     <TextInput
+      ref={input}
+      // The built-in way selects after a timer on web, and at the next layout on Android. By then
+      // the first character may be in, and the second replaces it.
+      onFocus={(event) => {
+        if (selectTextOnFocus && input.current) selectAll(input.current, rest.value?.length ?? 0);
+        onFocus?.(event);
+      }}
       aria-label={label}
       aria-invalid={invalid}
       autoComplete="off"
       importantForAutofill="no"
       placeholderTextColor={palette.slate}
-
       textAlignVertical={rest.multiline ? 'top' : 'center'}
-      className={`rounded-xl border-2 bg-white px-3 py-2 font-body text-[16px] text-ink  ${rest.multiline ? 'max-h-40 min-h-28' : 'min-h-12'} ${invalid ? 'border-alarm' : 'border-ink'} ${className}`}
+      className={`rounded-xl border-2 bg-white px-3 py-2 font-body text-[16px] text-ink ${rest.multiline ? 'max-h-40 min-h-28' : 'min-h-12'} ${invalid ? 'border-alarm' : 'border-ink'} ${className}`}
       {...rest}
     />
   );

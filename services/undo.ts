@@ -1,7 +1,12 @@
 import { Store } from './store';
 
 /** Something that was just done, in words, and how to take it back. */
-export type UndoOffer = { text: string; takeBack: () => Promise<unknown> };
+export type UndoOffer = {
+  text: string;
+  takeBack: () => Promise<unknown>;
+  /** For an offer that lasts so long that it would be in the way. */
+  dismissible?: boolean;
+};
 
 const UNDO_MS = 10_000;
 

@@ -2,13 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useOrigin } from '@/context/useOrigin';
 import { useSpots } from '@/context/useSpots';
 import { useTask } from '@/context/useTask';
 import { decimalText, parseCoordinates } from '@/utils/coordinates';
 import { UserError } from '@/utils/errors';
 import type { Point } from '@/utils/geography';
 import { pinsIn } from '@/utils/map/pins';
-import { SPOT_ZOOM, WHOLE_WORLD } from '@/utils/map/viewport';
+import { offsetOf, SPOT_ZOOM, WHOLE_WORLD, type Viewport } from '@/utils/map/viewport';
 import { Button } from '../Button';
 import { Input, SIGNED_KEYBOARD } from '../Field';
 import { Notice } from '../Notice';
@@ -21,6 +22,7 @@ import { useMapView } from './useMapView';
 
 type Props = {
   title: string;
+  /** Without it, the map opens on the user. */
   start: Point | null;
   onPick: (point: Point) => Promise<unknown>;
   onClose: () => void;
@@ -28,31 +30,49 @@ type Props = {
 
 const HAIRS = 'M0 -27V-7M0 7V27M-27 0H-7M7 0H27';
 
+const NOTHING_PICKED = 'Move the map until the cross is on your water, or type a position.';
+
+/** A provider's map reports its middle a little off where it was put. */
+function isUnderCross(point: Point, view: Viewport): boolean {
+  const { x, y } = offsetOf(point, view);
+  return Math.hypot(x, y) < 3;
+}
+
 /** The map moves under a crosshair. A typed position moves it there. */
 export function PointPicker({ title, start, onPick, onClose }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const spots = useSpots().items;
-  const [typed, setTyped] = useState('');
+  const origin = useOrigin();
+  const opening = start ?? origin.point;
+  /** The text, and where the cross was when it was typed. */
+  const [typed, setTyped] = useState<{ text: string; over: Point | null }>({
+    text: '',
+    over: null,
+  });
+  const [placed, setPlaced] = useState(opening !== null);
   const map = useMapView(() =>
-    start ? { lat: start.lat, lon: start.lon, zoom: SPOT_ZOOM } : WHOLE_WORLD,
+    opening ? { lat: opening.lat, lon: opening.lon, zoom: SPOT_ZOOM } : WHOLE_WORLD,
   );
   const task = useTask();
   const { view, size } = map;
+  // Whichever came last counts: the typing, or moving the map.
+  const typedLast =
+    typed.text.trim() !== '' && (!typed.over || !view || isUnderCross(typed.over, view));
+  const crossed = view && (placed || !isUnderCross(WHOLE_WORLD, view)) ? view : null;
 
-  /** Where the crosshair is, once it has gone to whatever is typed. */
-  function aim(): Point | null {
-    if (typed.trim() === '') return view;
-    const point = parseCoordinates(typed);
+  function goToTyped(): Point {
+    const point = parseCoordinates(typed.text);
     if ('error' in point) throw new UserError(point.error);
     Keyboard.dismiss();
-    setTyped('');
+    setTyped({ text: '', over: null });
+    setPlaced(true);
     map.moveTo({ ...point, zoom: Math.max(view?.zoom ?? 0, SPOT_ZOOM - 2) });
     return point;
   }
-  const go = (): void => task.run(async () => aim());
+  const go = (): void => task.run(async () => goToTyped());
   async function confirm(): Promise<void> {
-    const point = aim();
-    if (!point) return;
+    const point = typedLast ? goToTyped() : crossed;
+    if (!point) throw new UserError(NOTHING_PICKED);
     await onPick({ lat: point.lat, lon: point.lon });
     onClose();
   }
@@ -76,13 +96,17 @@ export function PointPicker({ title, start, onPick, onClose }: Props): ReactElem
               placeholder="Coordinates or a map link"
               className="min-w-0 flex-1"
               maxLength={4000}
-              value={typed}
-              onChangeText={setTyped}
+              value={typed.text}
+              onChangeText={(text) => setTyped({ text, over: view })}
               onSubmitEditing={go}
             />
             <Button label="Go" onPress={go} />
           </View>
-          <Notice alarm testID="point-text-error" text={task.problem} />
+          <Notice
+            alarm
+            testID="point-text-error"
+            text={task.problem === NOTHING_PICKED && (crossed || typedLast) ? null : task.problem}
+          />
         </View>
         <View className="flex-1">
           <MapCanvas
@@ -102,8 +126,15 @@ export function PointPicker({ title, start, onPick, onClose }: Props): ReactElem
         </View>
         <View className="gap-2 p-3 pt-2">
           <Text testID="point-readout" size="small" className="text-center">
-            Move the map under the cross{'\n'}
-            <Text strong>{view && decimalText(view)}</Text>
+            {typedLast ? 'Tap Go to see it on the map' : 'Move the map under the cross'}
+            {'\n'}
+            <Text strong>
+              {typedLast
+                ? 'The position that you typed'
+                : crossed
+                  ? decimalText(crossed)
+                  : 'No point yet'}
+            </Text>
           </Text>
           <View className="flex-row gap-2">
             <Button testID="point-cancel" label="Cancel" onPress={onClose} />

@@ -1,9 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useServices } from '@/context/useServices';
 import { useSpotFilter } from '@/context/useSpotFilter';
 import { useSpots } from '@/context/useSpots';
+import { useTask } from '@/context/useTask';
+import { previewImport, type ImportPreview } from '@/services/spotImport';
 import type { Spot } from '@/utils/spots/spot';
 import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { ImportSheet } from './ImportSheet';
 import { SelectionBar } from './SelectionBar';
 import { SpotList } from './SpotList';
 
@@ -15,6 +20,9 @@ type Props = {
 
 /** The map tab's list, where spots are found, imported, and deleted several at a time. */
 export function MySpots({ onOpen, header }: Props): ReactElement {
+  const services = useServices();
+  const reading = useTask();
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
   const { items } = useSpots();
   const filterState = useSpotFilter();
   const [ticked, setTicked] = useState<ReadonlySet<string>>();
@@ -35,17 +43,33 @@ export function MySpots({ onOpen, header }: Props): ReactElement {
         ticked={ticked}
         onPress={ticked ? toggle : onOpen}
         header={
-          <View className="flex-row gap-2">
-            {items.length > 0 && (
+          <>
+            <View className="flex-row gap-2">
               <Button
-                testID="spot-select"
-                icon="checkbox-outline"
-                label={ticked ? 'Done' : 'Select'}
+                testID="spot-import"
+                icon="download-outline"
+                label={items.length > 0 ? 'Import' : 'Import GPX, KML or KMZ'}
                 className="flex-1"
-                onPress={ticked ? stop : () => setTicked(new Set())}
+                busy={reading.busy}
+                onPress={() => reading.run(() => previewImport(services).then(setPreview))}
               />
-            )}
-          </View>
+              {items.length > 0 && (
+                <Button
+                  testID="spot-select"
+                  icon="checkbox-outline"
+                  label={ticked ? 'Done' : 'Select'}
+                  className="flex-1"
+                  onPress={ticked ? stop : () => setTicked(new Set())}
+                />
+              )}
+            </View>
+            <Notice
+              alarm
+              testID="import-error"
+              text={reading.problem}
+              onDismiss={reading.dismiss}
+            />
+          </>
         }
         footer={(listed) =>
           ticked && (
@@ -53,6 +77,7 @@ export function MySpots({ onOpen, header }: Props): ReactElement {
           )
         }
       />
+      {preview && <ImportSheet preview={preview} onClose={() => setPreview(null)} />}
     </View>
   );
 }

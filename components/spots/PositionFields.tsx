@@ -1,27 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { usePreferences } from '@/context/usePreferences';
 import { degreesText, readCoordinateField, type Axis } from '@/utils/coordinates';
 import { readPosition, type SpotText } from '@/utils/forms/spot';
 import type { Point } from '@/utils/geography';
-import { distanceText } from '@/utils/units';
 import { Button } from '../Button';
 import { SIGNED_KEYBOARD } from '../Field';
 import { TextField } from '../form/fields';
 import { PointPicker } from '../map/PointPicker';
-import { Text } from '../Text';
+import { PositionReadout } from './PositionReadout';
 
 type Props = {
   form: UseFormReturn<SpotText>;
   /** The position that the fields were last filled with, in all its digits. */
   exact: Partial<Point>;
   onExact: (point: Point) => void;
-  /** Of the fix that the form opened with. */
-  fix?: Partial<Point> & { accuracyM: number | null };
 };
 
-export function PositionFields({ form, exact, onExact, fix }: Props): ReactElement {
-  const { units } = usePreferences();
+export function PositionFields({ form, exact, onExact }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const [latText, lonText] = useWatch({ control: form.control, name: ['lat', 'lon'] });
   const { lat, lon } = readPosition({ lat: latText, lon: lonText }, exact);
@@ -48,23 +43,13 @@ export function PositionFields({ form, exact, onExact, fix }: Props): ReactEleme
     />
   );
 
-  const atFix = fix && point?.lat === fix.lat && point?.lon === fix.lon;
+  const lastGood =
+    exact.lat === undefined || exact.lon === undefined ? null : { lat: exact.lat, lon: exact.lon };
   return (
     <>
-      {atFix && (
-        <Text testID="spot-accuracy" size="small" strong>
-          Your position,{' '}
-          {fix.accuracyM === null
-            ? 'of unknown accuracy'
-            : `accurate to ±${distanceText(fix.accuracyM, units)}`}
-          .
-        </Text>
-      )}
       {field('lat', 'Latitude')}
       {field('lon', 'Longitude')}
-      <Text size="small" tone="slate">
-        Either field takes a whole position or a map link.
-      </Text>
+      <PositionReadout point={point} />
       <Button
         testID="spot-move"
         icon="move"
@@ -74,7 +59,7 @@ export function PositionFields({ form, exact, onExact, fix }: Props): ReactEleme
       {picking && (
         <PointPicker
           title="Move the spot"
-          start={point}
+          start={point ?? lastGood}
           onPick={async (picked) => fill(picked)}
           onClose={() => setPicking(false)}
         />

@@ -1,9 +1,10 @@
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePosition } from '@/context/usePosition';
+import { useOrigin } from '@/context/useOrigin';
 import { useSortedSpots } from '@/context/useSortedSpots';
 import type { SpotFilterState } from '@/context/useSpotFilter';
 import { useSpots } from '@/context/useSpots';
+import { useSteadyPoint } from '@/context/useSteadyPoint';
 import { NO_FILTER } from '@/utils/spots/list';
 import type { Spot } from '@/utils/spots/spot';
 import { counted } from '@/utils/text';
@@ -36,10 +37,10 @@ export function SpotList({
   ticked,
 }: Props): ReactElement {
   const spots = useSpots();
-  const { fix: from } = usePosition();
+  const { point: from, words } = useOrigin();
   const ownState = useState(NO_FILTER);
   const [filter, setFilter] = filterState ?? ownState;
-  const listed = useSortedSpots(from, useDeferredValue(filter));
+  const listed = useSortedSpots(useSteadyPoint(from), useDeferredValue(filter));
   const total = spots.items.length;
 
   const empty =
@@ -79,6 +80,7 @@ export function SpotList({
                 <Text testID="spot-count" size="small">
                   {listed.length < total && `${listed.length} of `}
                   {counted(total, 'spot')}, {from ? 'nearest first' : 'by name'}
+                  {words && `. Distances are ${words}.`}
                 </Text>
               </View>
             )}

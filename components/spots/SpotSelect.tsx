@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePosition } from '@/context/usePosition';
+import { useOrigin } from '@/context/useOrigin';
 import { usePreferences } from '@/context/usePreferences';
 import { useSortedSpots } from '@/context/useSortedSpots';
+import { useSteadyPoint } from '@/context/useSteadyPoint';
 import { orNone } from '@/utils/choices';
 import { NO_FILTER, spotChoices } from '@/utils/spots/list';
 import { counted } from '@/utils/text';
@@ -17,11 +18,15 @@ const SEARCH_FROM = 12;
 /** Picks a spot, nearest first. With many spots, a search narrows the picker. */
 export function SpotSelect({ none, ...select }: Props): ReactElement {
   const { units } = usePreferences();
-  const { fix } = usePosition();
-  const spots = useSortedSpots(fix, NO_FILTER);
+  const from = useSteadyPoint(useOrigin().point);
+  const spots = useSortedSpots(from, NO_FILTER);
   const [query, setQuery] = useState('');
+  const searched = useDeferredValue(query);
 
-  const { choices, matches } = spotChoices(spots, query, select.value, fix, units);
+  const { choices, matches } = useMemo(
+    () => spotChoices(spots, searched, select.value, from, units),
+    [spots, searched, select.value, from, units],
+  );
   return (
     <View className="gap-1.5">
       <Select {...select} choices={orNone(none, choices)} />

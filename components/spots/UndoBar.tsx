@@ -3,31 +3,47 @@ import { View } from 'react-native';
 import { useServices } from '@/context/useServices';
 import { useStore } from '@/context/useStore';
 import { useTask } from '@/context/useTask';
+import type { UndoOffer } from '@/services/undo';
 import { Button } from '../Button';
 import { Text } from '../Text';
 
-/** Offers to take back what was done last. */
-export function UndoBar(): ReactElement | null {
+function Offer({ offer }: { offer: UndoOffer }): ReactElement {
   const { undo } = useServices();
-  const last = useStore(undo).offers.at(-1);
   const task = useTask();
-  if (!last) return null;
   return (
     <View
       role="status"
       aria-live="polite"
-      className="flex-row items-center gap-3 rounded-2xl bg-ink py-1.5 pl-4 pr-1.5"
+      className="flex-row items-center gap-1.5 rounded-2xl bg-ink py-1.5 pl-4 pr-1.5"
     >
       <Text tone="white" size="small" className="flex-1">
-        {task.problem ? `Not undone. ${task.problem}` : last.text}
+        {task.problem ? `Not undone. ${task.problem}` : offer.text}
       </Text>
       <Button
         testID="spot-undo"
         icon="arrow-undo"
         label="Undo"
         busy={task.busy}
-        onPress={() => task.run(() => undo.accept(last))}
+        onPress={() => task.run(() => undo.accept(offer))}
       />
+      {(offer.dismissible || task.problem) && (
+        <Button
+          testID="spot-undo-dismiss"
+          iconOnly
+          kind="main"
+          icon="close"
+          label="Dismiss"
+          onPress={() => undo.drop(offer)}
+        />
+      )}
     </View>
   );
+}
+
+/** Offers to take back what was done last. */
+export function UndoBar(): ReactElement | null {
+  const { offers } = useStore(useServices().undo);
+  const last = offers.at(-1);
+  // One offer's failure must not show under the next.
+  return last ? <Offer key={`${offers.length} ${last.text}`} offer={last} /> : null;
 }

@@ -1,0 +1,1 @@
+export const selectAll = (input: HTMLInputElement): void => input.select();
