@@ -1,6 +1,83 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
+import { Select } from '@/components/Select';
+import { SpotList } from '@/components/spots/SpotList';
+import { Heading } from '@/components/Text';
+import { CompareBar } from '@/components/weather/CompareBar';
+import { CompareResults } from '@/components/weather/CompareResults';
+import { useComparison } from '@/context/useComparison';
+import { useNow } from '@/context/useNow';
+import { useOrigin } from '@/context/useOrigin';
+import { useSortedSpots } from '@/context/useSortedSpots';
+import { NO_FILTER } from '@/utils/spots/list';
+import type { Spot } from '@/utils/spots/spot';
+import type { CalendarDate } from '@/utils/time';
+import { dayChoices, FIRST_COMPARED, MOST_COMPARED } from '@/utils/weather/comparison';
+import type { ScreenProps } from '../routes';
 
-export default function Compare(): ReactElement {
-  return <Screen />;
+export default function Compare({ navigation }: ScreenProps<'Compare'>): ReactElement {
+  const comparison = useComparison();
+  const sorted = useSortedSpots(useOrigin().point, NO_FILTER);
+  const days = dayChoices(useNow());
+  const [chosenDate, setDate] = useState<CalendarDate>();
+  const { value: date } = days.find(({ value }) => value === chosenDate) ?? days[0];
+
+  // The nearest are ticked once, so that a new fix changes nothing that the user has agreed to send.
+  const [ids, setIds] = useState<string[]>();
+  if (!ids && sorted.length > 0) setIds(sorted.slice(0, FIRST_COMPARED).map(({ id }) => id));
+  const ticked = new Set(ids);
+  const spots = sorted.filter(({ id }) => ticked.has(id));
+  const [overLimit, setOverLimit] = useState(false);
+
+  function tick(chosen: Spot[]): void {
+    setOverLimit(chosen.length > MOST_COMPARED);
+    if (chosen.length <= MOST_COMPARED) setIds(chosen.map(({ id }) => id));
+  }
+  function toggle(spot: Spot): void {
+    if (comparison.progress) return;
+    tick(ticked.has(spot.id) ? spots.filter(({ id }) => id !== spot.id) : [...spots, spot]);
+  }
+
+  const daySelect = (
+    <Select testID="compare-day" label="Day" choices={days} value={date} onChange={setDate} />
+  );
+  return (
+    <View className="flex-1">
+      {comparison.weather ? (
+        <Screen>
+          {daySelect}
+          <CompareResults
+            spots={spots}
+            weather={comparison.weather}
+            date={date}
+            onOpen={({ id }) => navigation.navigate('SpotDetail', { id })}
+          />
+        </Screen>
+      ) : (
+        <SpotList
+          rowID="compare-spot"
+          ticked={ticked}
+          onPress={toggle}
+          header={
+            sorted.length > 0 && (
+              <>
+                <Heading>Which day?</Heading>
+                {daySelect}
+                <Heading>Which spots? Up to {MOST_COMPARED}</Heading>
+              </>
+            )
+          }
+        />
+      )}
+      {sorted.length > 0 && (
+        <CompareBar
+          spots={spots}
+          comparison={comparison}
+          overLimit={overLimit && !comparison.weather}
+          onUntickAll={() => tick([])}
+        />
+      )}
+    </View>
+  );
 }

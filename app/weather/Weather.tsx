@@ -1,6 +1,7 @@
 import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { ClockNote } from '@/components/ClockNote';
 import { Notice } from '@/components/Notice';
 import { NoPlace } from '@/components/place/NoPlace';
 import { placeText } from '@/components/place/placeText';
@@ -14,7 +15,8 @@ import { useForecast } from '@/context/useForecast';
 import { useFormats } from '@/context/useFormats';
 import { useWeatherStatus } from '@/context/useWeatherStatus';
 import type { Place } from '@/services/location/places';
-import { calendarDate, dayText } from '@/utils/time';
+import { skyOver } from '@/utils/astronomy';
+import { calendarDate, DAY, dayText, HOUR } from '@/utils/time';
 import { pressureChange, pressureDay, sharpChangeWarning } from '@/utils/weather/pressure';
 import { isExpired, listedHours } from '@/utils/weather/snapshot';
 import { dataAgeText, weatherNotice } from '@/utils/weather/status';
@@ -23,13 +25,15 @@ const FIRST_ROWS = 10;
 
 function PlaceWeather({ place }: { place: Place }): ReactElement {
   const formats = useFormats();
-  const { units } = formats;
   const status = useWeatherStatus(place);
   const rows = useDeferredValue(Infinity, FIRST_ROWS);
   const { now } = status;
   const snapshot = status.snapshot && !isExpired(status.snapshot, now) ? status.snapshot : null;
   const hours = snapshot ? listedHours(snapshot, now).slice(0, rows) : [];
   const pressures = snapshot ? pressureDay(snapshot, now) : [];
+  const { daylight } = skyOver(place, { start: now, end: now + 3 * DAY });
+  const isNight = (time: number): boolean =>
+    !daylight.some(({ start, end }) => start <= time + HOUR / 2 && time + HOUR / 2 < end);
 
   return (
     <>
@@ -47,7 +51,8 @@ function PlaceWeather({ place }: { place: Place }): ReactElement {
         testID="pressure-banner"
         text={snapshot && sharpChangeWarning(snapshot, now, formats)}
       />
-      <Notice text={weatherNotice(status, units)} />
+      <Notice testID="weather-notice" text={weatherNotice(status, formats.units)} />
+      {hours.length > 0 && <ClockNote place={place} />}
       {hours.length > 0 && (
         <Card tight title="Pressure over 24 hours">
           {pressures.length > 0 ? (
@@ -55,6 +60,10 @@ function PlaceWeather({ place }: { place: Place }): ReactElement {
           ) : (
             <Text>This forecast has no sea-level pressure for these hours.</Text>
           )}
+          <Text size="tiny" tone="slate">
+            Air pressure is in {formats.inHg ? 'inches of mercury (inHg)' : 'hectopascals (hPa)'}.
+            Fish tend to feed best while it holds steady.
+          </Text>
         </Card>
       )}
       <WeatherCredit />
@@ -65,10 +74,15 @@ function PlaceWeather({ place }: { place: Place }): ReactElement {
               {(i === 0 || calendarDate(hour.time) !== calendarDate(hours[i - 1].time)) && (
                 <>
                   <Heading className="pt-2">{dayText(hour.time)}</Heading>
-                  <HourHeadings units={units} />
+                  <HourHeadings formats={formats} />
                 </>
               )}
-              <HourRow hour={hour} change={pressureChange(snapshot, hour)} units={units} />
+              <HourRow
+                hour={hour}
+                change={pressureChange(snapshot, hour)}
+                night={isNight(hour.time)}
+                formats={formats}
+              />
             </Fragment>
           ))}
       </View>

@@ -1,38 +1,58 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormats } from '@/context/useFormats';
-import { windText } from '@/utils/bite/readings';
+import { hazardsIn } from '@/utils/bite/hazards';
+import type { Formats } from '@/utils/formats';
+import { compassPoint } from '@/utils/geography';
 import { roundTo } from '@/utils/numbers';
 import { clockText } from '@/utils/time';
-import { toShown, unitSymbol, type Units } from '@/utils/units';
-import { isSharp, signedHpa, type PressureChange } from '@/utils/weather/pressure';
+import {
+  pressureAmount,
+  pressureChangeAmount,
+  pressureChangeText,
+  pressureSymbol,
+  pressureText,
+  toShown,
+  unitSymbol,
+  windAmount,
+  windSpeedText,
+  type Units,
+} from '@/utils/units';
+import { isSharp, type PressureChange } from '@/utils/weather/pressure';
+import { skyOf } from '@/utils/weather/sky';
 import type { WeatherHour } from '@/utils/weather/snapshot';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { rowTimeText } from './rowTimeText';
+import { SkyIcon } from './SkyIcon';
 
-const WIDTHS = [1.1, 0.8, 1.3, 1.15, 1.15, 0.95].map((flex) => ({ flex }));
-const CELL = { size: 'small', maxFontSizeMultiplier: 1.15, numberOfLines: 1 } as const;
+const WIDTHS = [1.1, 1, 1.05, 1.15, 1.2, 0.7].map((flex) => ({ flex }));
+const CELL = { size: 'small', maxFontSizeMultiplier: 1.1, numberOfLines: 1 } as const;
 
-const shown = (value: number | null | undefined, write: (value: number) => string): string =>
+type Write = (value: number) => string;
+
+const shown = (value: number | null | undefined, write: Write): string =>
   value == null ? '–' : write(value);
 
-export function HourHeadings({ units }: { units: Units }): ReactElement {
+const degrees = (celsius: number, units: Units): number =>
+  roundTo(toShown(celsius, 'temperature', units), 0);
+
+export function HourHeadings({ formats }: { formats: Formats }): ReactElement {
   const headings = [
     'Time',
-    `Air\n${unitSymbol('temperature', units)}`,
-    'Pressure\nhPa',
-    'In 3 h\nhPa',
-    'Wind\nm/s',
+    `Air\n${unitSymbol('temperature', formats.units)}`,
+    `Press.\n${pressureSymbol(formats)}`,
+    `In 3 h\n${pressureSymbol(formats)}`,
+    `Wind\n${unitSymbol('wind', formats.units)}`,
     'Hum.\n%',
   ];
   return (
-    <View aria-hidden className="flex-row items-end px-2">
+    <View aria-hidden className="flex-row items-end px-1.5">
       {headings.map((heading, i) => (
         <Text
           key={heading}
           size="tiny"
           strong
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1}
           style={WIDTHS[i]}
           className={i > 0 ? 'text-right' : ''}
         >
@@ -43,55 +63,78 @@ export function HourHeadings({ units }: { units: Units }): ReactElement {
   );
 }
 
-export function HourRow({
-  hour,
-  change,
-  units,
-}: {
-  hour: WeatherHour;
-  change: PressureChange | null;
-  units: Units;
-}): ReactElement {
-  const formats = useFormats();
+type Props = { hour: WeatherHour; change: PressureChange | null; night: boolean; formats: Formats };
+
+/** The row for a screen reader. What is unknown is left out. */
+function spoken({ hour, change, formats }: Omit<Props, 'night'>): string {
+  const { units } = formats;
+  const known = (value: number | null | undefined, write: Write): string | null =>
+    value == null ? null : write(value);
+  const from = known(hour.windDirDeg, (direction) => ` from ${compassPoint(direction)}`) ?? '';
+  const parts = [
+    skyOf(hour.weatherCode),
+    known(hour.tempC, (air) => `${degrees(air, units)} ${unitSymbol('temperature', units)}`),
+    known(hour.pressureHpa, (hpa) => pressureText(hpa, formats)),
+    known(
+      change?.hpa,
+      (hpa) => `${isSharp(change) ? 'sharp ' : ''}change ${pressureChangeText(hpa, formats)}`,
+    ),
+    known(hour.windMs, (speed) => `wind ${windSpeedText(speed, units)}${from}`),
+    known(hour.gustMs, (speed) => `gusts ${windSpeedText(speed, units)}`),
+    known(hour.humidity, (percent) => `humidity ${percent.toFixed(0)}%`),
+  ];
+  return `${clockText(hour.time, formats)}: ${parts.filter(Boolean).join(', ')}`;
+}
+
+export function HourRow({ hour, change, night, formats }: Props): ReactElement {
+  const { units } = formats;
   const sharp = isSharp(change);
-  const air = shown(hour.tempC, (celsius) =>
-    String(roundTo(toShown(celsius, 'temperature', units), 0)),
-  );
-  const pressure = shown(hour.pressureHpa, (hpa) => hpa.toFixed(1));
-  const trend = shown(change?.hpa, signedHpa);
-  const humidity = shown(hour.humidity, (percent) => percent.toFixed(0));
-  const wind = shown(hour.windMs, (speed) => windText(speed, hour.windDirDeg));
-  const spoken = `${clockText(hour.time, formats)}: ${air}${unitSymbol('temperature', units)}, ${pressure} hPa, ${sharp ? 'sharp ' : ''}change ${trend}, wind ${wind}, humidity ${humidity}%`;
+  const rough = hazardsIn([hour]).some(({ kind }) => kind === 'wind');
+  const windTone = rough ? 'alarm' : 'ink';
   return (
     <View
       testID={sharp ? 'weather-row-sharp' : 'weather-row'}
       accessible
       role="group"
-      aria-label={spoken}
-      className={`flex-row items-center rounded-lg px-2 py-2 ${sharp ? 'bg-sand' : 'bg-white'}`}
+      aria-label={spoken({ hour, change, formats })}
+      className={`min-h-9 flex-row items-center rounded-lg px-1.5 py-0.5 ${sharp ? 'bg-sand' : 'bg-white'}`}
     >
       <Text {...CELL} strong style={WIDTHS[0]}>
-        {clockText(hour.time, formats)}
+        {rowTimeText(hour.time, formats)}
       </Text>
-      <Text {...CELL} style={WIDTHS[1]} className="text-right">
-        {air}°
-      </Text>
+      <View style={WIDTHS[1]} className="flex-row items-center">
+        <SkyIcon code={hour.weatherCode} night={night} size={18} />
+        <Text {...CELL} className="grow text-right">
+          {shown(hour.tempC, (air) => `${degrees(air, units)}°`)}
+        </Text>
+      </View>
       <Text {...CELL} style={WIDTHS[2]} className="text-right">
-        {pressure}
+        {shown(hour.pressureHpa, (hpa) => pressureAmount(hpa, formats))}
       </Text>
       <View style={WIDTHS[3]} className="flex-row items-center justify-end">
         {sharp && <Icon name="warning" size={12} tone="alarm" />}
         <Text {...CELL} strong={sharp} tone={sharp ? 'alarm' : 'ink'}>
-          {trend}
+          {shown(change?.hpa, (hpa) => pressureChangeAmount(hpa, formats))}
         </Text>
       </View>
-      <View style={WIDTHS[4]} className="flex-row items-center justify-end gap-0.5">
-        {/* The arrow flies with the wind: a northerly points down. */}
-        {hour.windDirDeg !== null && <Icon name="arrow-down" size={14} turnDeg={hour.windDirDeg} />}
-        <Text {...CELL}>{shown(hour.windMs, (speed) => roundTo(speed, 1).toFixed(1))}</Text>
+      <View style={WIDTHS[4]} className="items-end">
+        <View className="flex-row items-center gap-0.5">
+          {/* The arrow flies with the wind: a northerly points down. */}
+          {hour.windDirDeg !== null && (
+            <Icon name="arrow-down" size={14} tone={windTone} turnDeg={hour.windDirDeg} />
+          )}
+          <Text {...CELL} strong={rough} tone={windTone}>
+            {shown(hour.windMs, (speed) => windAmount(speed, units))}
+          </Text>
+        </View>
+        {hour.gustMs !== null && (
+          <Text {...CELL} size="tiny" strong={rough} tone={rough ? 'alarm' : 'slate'}>
+            gust {roundTo(toShown(hour.gustMs, 'wind', units), 0)}
+          </Text>
+        )}
       </View>
       <Text {...CELL} style={WIDTHS[5]} className="text-right">
-        {humidity}
+        {shown(hour.humidity, (percent) => percent.toFixed(0))}
       </Text>
     </View>
   );

@@ -3,10 +3,11 @@ import { useForecast } from '@/context/useForecast';
 import { useServices } from '@/context/useServices';
 import { Text } from '../Text';
 
-export function WeatherCredit(): ReactElement | null {
+/** `shown` says whether there is weather on screen, where that is not the forecast's own. */
+export function WeatherCredit({ shown }: { shown?: boolean }): ReactElement | null {
   const { credit } = useServices().weather;
   const { snapshot } = useForecast();
-  return credit && snapshot ? (
+  return credit && (shown ?? snapshot) ? (
     <Text size="tiny" className="text-center">
       {credit}
     </Text>

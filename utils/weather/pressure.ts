@@ -1,6 +1,7 @@
 import type { Formats } from '../formats';
 import { clamp, roundTo } from '../numbers';
 import { clockText, HOUR, relativeDayText, type Span } from '../time';
+import { pressureText } from '../units';
 import { listedHours, type WeatherHour, type WeatherSnapshot } from './snapshot';
 
 /** A change in hPa, to one decimal, over the three hours of its span. */
@@ -36,18 +37,21 @@ export const trendOf = (hpa: number): 'steady' | 'rising' | 'falling' =>
 export const signedHpa = (hpa: number): string =>
   `${hpa > 0 ? '+' : hpa < 0 ? '−' : ''}${Math.abs(hpa).toFixed(1)}`;
 
-/** Words for the first sharp change among the listed hours, or null when there is none. */
+/** Words for the largest sharp change among the listed hours, or null when there is none. */
 export function sharpChangeWarning(
   snapshot: WeatherSnapshot,
   now: number,
   formats: Formats,
 ): string | null {
   const change = listedHours(snapshot, now)
-    .map((hour) => pressureChange(snapshot, hour))
-    .find(isSharp);
-  if (!change) return null;
+    .flatMap((hour) => pressureChange(snapshot, hour) ?? [])
+    .reduce<PressureChange | null>(
+      (largest, next) => (largest && Math.abs(largest.hpa) >= Math.abs(next.hpa) ? largest : next),
+      null,
+    );
+  if (!change || !isSharp(change)) return null;
   const { hpa, start, end } = change;
-  return `Sharp pressure ${hpa > 0 ? 'rise' : 'fall'}: ${Math.abs(hpa).toFixed(1)} hPa in 3 h, from ${clockText(start, formats)} ${relativeDayText(start, now)} to ${clockText(end, formats)}. Expect a weaker bite.`;
+  return `Sharp pressure ${hpa > 0 ? 'rise' : 'fall'}: ${pressureText(Math.abs(hpa), formats)} in 3 h, from ${clockText(start, formats)} ${relativeDayText(start, now)} to ${clockText(end, formats)}. Expect a weaker bite.`;
 }
 
 /** 24 hours of pressure centred on now, shifted where the data ends sooner on one side. */

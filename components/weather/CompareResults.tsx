@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
+import { useNow } from '@/context/useNow';
+import { useOrigin } from '@/context/useOrigin';
+import { usePreferences } from '@/context/usePreferences';
+import { useServices } from '@/context/useServices';
+import { useTarget } from '@/context/useTarget';
+import type { Spot } from '@/utils/spots/spot';
+import { isForeignClock, type CalendarDate } from '@/utils/time';
+import {
+  rankSpots,
+  savedUntilText,
+  shortfallText,
+  type Gathered,
+} from '@/utils/weather/comparison';
+import { ClockNote } from '../ClockNote';
+import { Notice } from '../Notice';
+import { Heading, Text } from '../Text';
+import { CompareRow } from './CompareRow';
+import { WeatherCredit } from './WeatherCredit';
+
+type Props = {
+  spots: Spot[];
+  weather: ReadonlyMap<string, Gathered>;
+  date: CalendarDate;
+  onOpen: (spot: Spot) => void;
+};
+
+export function CompareResults({ spots, weather, date, onOpen }: Props): ReactElement {
+  const { sample } = useServices().weather;
+  const { species } = useTarget();
+  const { manualWaterTempC } = usePreferences();
+  const formats = useFormats();
+  const origin = useOrigin();
+  const now = useNow();
+
+  const terms = { species, manualWaterTempC, now, date, from: origin.point };
+  const rows = rankSpots(spots, weather, terms);
+  const abroad = spots.find(({ lon }) => isForeignClock(lon, now));
+  const blindToThunder = rows.some(
+    ({ advice, snapshot }) => advice && snapshot?.hours.every((hour) => hour.weatherCode === null),
+  );
+  const smallPrint = [
+    'The figure is the mean index of the best three hours: a rule of thumb, not a promise.',
+    origin.words && `Distances are ${origin.words}.`,
+    blindToThunder && 'Thunder is not covered by this forecast.',
+  ];
+
+  return (
+    <>
+      <Notice alarm testID="compare-problem" text={shortfallText(rows)} />
+      <Heading>Best window for {species.name}</Heading>
+      {abroad && <ClockNote place={abroad} />}
+      <View className="gap-2">
+        {rows.map((row, i) => (
+          <CompareRow
+            key={row.spot.id}
+            row={row}
+            best={i === 0 && rows.length > 1 && !!row.advice?.window}
+            onPress={() => onOpen(row.spot)}
+          />
+        ))}
+      </View>
+      <Notice
+        testID="compare-saved"
+        text={
+          sample
+            ? 'This is sample weather, not a real forecast, and it is not saved.'
+            : savedUntilText(rows, date, now, formats)
+        }
+      />
+      <Text size="tiny">{smallPrint.filter(Boolean).join(' ')}</Text>
+      <WeatherCredit shown={rows.some(({ advice }) => advice)} />
+    </>
+  );
+}
