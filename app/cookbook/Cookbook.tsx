@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Chips } from '@/components/Chips';
+import { RecipeRow } from '@/components/cookbook/RecipeRow';
 import { Empty } from '@/components/Empty';
 import { SearchInput } from '@/components/Field';
 import { List } from '@/components/List';
-import { ListRow } from '@/components/ListRow';
 import { LoadState } from '@/components/LoadState';
 import { Select } from '@/components/Select';
 import { useFavourites } from '@/context/useFavourites';
 import { choicesOf, orNone } from '@/utils/choices';
 import { findRecipes, RECIPES, SETTINGS, type Recipe } from '@/utils/content/recipes';
 import { SPECIES_CHOICES } from '@/utils/content/species';
-import { capitalised } from '@/utils/text';
 import type { ScreenProps } from '../routes';
 
 const COOKED = orNone(
@@ -57,11 +56,9 @@ export default function Cookbook({ navigation }: ScreenProps<'Cookbook'>): React
       }
       empty={<Empty icon="search" title="No recipe matches" text="Try fewer words, or any fish." />}
       row={(recipe) => (
-        <ListRow
-          testID="recipe-row"
-          icon={isFavourite(recipe) ? 'heart' : undefined}
-          title={recipe.title}
-          detail={`${isFavourite(recipe) ? 'Favourite · ' : ''}${capitalised(recipe.setting)} · ${recipe.minutes} min`}
+        <RecipeRow
+          recipe={recipe}
+          favourite={isFavourite(recipe)}
           onPress={() => navigation.navigate('Recipe', { id: recipe.id })}
         />
       )}

@@ -29,8 +29,7 @@ export default function Recipe({ route }: ScreenProps<'Recipe'>): ReactElement |
         <View className="flex-1">
           <Title>{title}</Title>
           <Text size="small">
-            {capitalised(setting)} · {minutes} min ·{' '}
-            {species.map((fish) => speciesName(fish)).join(', ')}
+            {capitalised(setting)} · {minutes} min · {species.map(speciesName).join(', ')}
           </Text>
         </View>
         <Button
@@ -42,6 +41,7 @@ export default function Recipe({ route }: ScreenProps<'Recipe'>): ReactElement |
         />
       </View>
       <Notice alarm text={task.problem} />
+      <Notice alarm testID="recipe-caution" text={recipe.caution?.full} />
       <Card title="Ingredients">
         {ingredients.map((ingredient) => (
           <Text key={ingredient}>{ingredient}</Text>

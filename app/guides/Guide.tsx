@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Text, Title } from '@/components/Text';
 import { FONTS, palette } from '@/components/theme';
-import { GUIDES } from '@/utils/content/guides';
+import { GUIDES, waterAndSeason } from '@/utils/content/guides';
 import type { ScreenProps } from '../routes';
 
 const STRONG = { fontFamily: FONTS.strong, fontWeight: 'normal' } as const;
@@ -24,6 +24,9 @@ export default function Guide({ route }: ScreenProps<'Guide'>): ReactElement | n
     <Screen>
       <Card testID="guide-body">
         <Title>{title}</Title>
+        <Text size="small" strong tone="slate">
+          {waterAndSeason(guide)}
+        </Text>
         <Markdown style={STYLE}>{body}</Markdown>
         <Text size="small" tone="slate">
           Check local licences, closed seasons and size limits before you fish.

@@ -8,8 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Select } from '@/components/Select';
 import { Text } from '@/components/Text';
 import { choicesOf, orNone } from '@/utils/choices';
-import { GUIDES, SAYINGS, SEASONS, WATER_TYPES } from '@/utils/content/guides';
-import { capitalised } from '@/utils/text';
+import { GUIDES, SAYINGS, SEASONS, WATER_TYPES, waterAndSeason } from '@/utils/content/guides';
 import type { ScreenProps } from '../routes';
 
 /** A random saying other than the one shown. */
@@ -64,7 +63,7 @@ export default function Guides({ navigation }: ScreenProps<'Guides'>): ReactElem
             key={guide.id}
             testID="guide-row"
             title={guide.title}
-            detail={`${capitalised(guide.waterType)} · ${capitalised(guide.season)}`}
+            detail={waterAndSeason(guide)}
             onPress={() => navigation.navigate('Guide', { id: guide.id })}
           />
         ))}

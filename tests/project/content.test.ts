@@ -14,6 +14,9 @@ test.each([
     {
       name: text,
       group: v.picklist(['predator', 'whitefish']),
+      waters: some(v.picklist(WATER_TYPES)),
+      regions: some(v.picklist(['europe', 'north-america'])),
+      nightFeeder: v.boolean(),
       optimalWaterTempMinC: v.number(),
       optimalWaterTempMaxC: v.number(),
       seasonalFactor: v.pipe(
@@ -31,6 +34,7 @@ test.each([
       setting: v.picklist(SETTINGS),
       species: some(v.picklist(SPECIES.map(({ id }) => id))),
       minutes: v.number(),
+      caution: v.optional(v.strictObject({ short: text, full: text })),
       ingredients: some(v.pipe(text, v.regex(/^[\d½¼]/))),
       steps: some(text, 3),
     },
@@ -73,4 +77,24 @@ test('the named recipes are there, and the ceviche begins with freezing', () => 
   expect(findRecipes('ceviche', 'camping', 'perch')[0].steps[0]).toMatch(
     /At home.*freeze.*7 days at −20 °C/,
   );
+});
+
+test.each([
+  ['brown trout', ['trout-in-foil']],
+  ['crucian carp', ['crisp-pan-fish']],
+  ['camping perch', ['fish-soup', 'perch-ceviche', 'crisp-pan-fish']],
+])('a search for %j finds the recipes that show those words', (query, ids) => {
+  expect(findRecipes(query, '', '').map(({ id }) => id)).toEqual(ids);
+});
+
+test('every metric quantity in a recipe or guide has its imperial one beside it', () => {
+  const all = JSON.stringify([RECIPES, GUIDES]);
+  expect(all.match(/\d (mm|cm|m|g|kg|ml|litres?|°C)\b(?! \()/g)).toBeNull();
+  expect(all).toContain('2.4 m (8 ft)');
+});
+
+test('the summer guides call for a wire trace with a frog, and warn of weirs', () => {
+  const body = (id) => GUIDES.find((guide) => guide.id === id).body;
+  expect(body('pond-summer')).toMatch(/wire trace.*frog/s);
+  expect(body('river-summer')).toMatch(/Weirs drown people.*Never wade/);
 });

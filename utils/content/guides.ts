@@ -1,5 +1,6 @@
 import guides from '@/assets/data/guides.json';
 import sayings from '@/assets/data/sayings.json';
+import { capitalised } from '../text';
 
 export const WATER_TYPES = ['river', 'lake', 'pond', 'sea'] as const;
 export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
@@ -16,3 +17,6 @@ export type Saying = { id: string; kind: 'joke' | 'proverb'; text: string };
 
 export const GUIDES = guides as Guide[];
 export const SAYINGS = sayings as Saying[];
+
+export const waterAndSeason = ({ waterType, season }: Guide): string =>
+  `${capitalised(waterType)} · ${capitalised(season)}`;

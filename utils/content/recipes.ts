@@ -1,5 +1,6 @@
 import table from '@/assets/data/recipes.json';
 import { fold, searchFor } from '../text';
+import { speciesName } from './species';
 
 export const SETTINGS = ['camping', 'home'] as const;
 
@@ -9,11 +10,16 @@ export type Recipe = {
   setting: (typeof SETTINGS)[number];
   species: string[];
   minutes: number;
+  /** What to know before choosing it: a line for the list, and all of it for the page. */
+  caution?: { short: string; full: string };
   ingredients: string[];
   steps: string[];
 };
 
 export const RECIPES = table as Recipe[];
+
+const wordsOf = ({ title, setting, species, ingredients }: Recipe): string =>
+  [title, setting, ...species.map(speciesName), ...ingredients].join('\n');
 
 /** An empty setting or species means any. */
 export function findRecipes(
@@ -26,6 +32,6 @@ export function findRecipes(
     (recipe) =>
       (!setting || recipe.setting === setting) &&
       (!species || recipe.species.includes(species)) &&
-      matches(fold([recipe.title, ...recipe.species, ...recipe.ingredients].join('\n'))),
+      matches(fold(wordsOf(recipe))),
   );
 }
