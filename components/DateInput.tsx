@@ -1,8 +1,11 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { dayText } from '@/utils/time';
+import { useFormats } from '@/context/useFormats';
+import { clockText, dayText } from '@/utils/time';
 import { Button } from './Button';
 
 export type DateInputProps = {
@@ -20,10 +23,12 @@ export function DateInput({
   onChange,
   testID,
 }: DateInputProps): ReactElement {
+  const formats = useFormats();
   const picker = {
     value: new Date(value),
     onValueChange: (_: unknown, date: Date) => onChange(date.getTime()),
   };
+  // iOS's picker follows the device's clock and week by itself.
   if (Platform.OS === 'ios') {
     return (
       <View className="min-h-12 items-start justify-center">
@@ -40,11 +45,16 @@ export function DateInput({
   }
   // Android has a dialog for the date and another for the time. Each keeps the other's part.
   const open = (mode: 'date' | 'time'): void =>
-    DateTimePickerAndroid.open({ ...picker, mode, is24Hour: true });
+    DateTimePickerAndroid.open({
+      ...picker,
+      mode,
+      is24Hour: !formats.hour12,
+      firstDayOfWeek: formats.weekStartsOn as AndroidNativeProps['firstDayOfWeek'],
+    });
   return (
     <View testID={testID} className="flex-row gap-2">
       <Button label={dayText(value)} className="flex-1" onPress={() => open('date')} />
-      {withTime && <Button label={format(value, 'HH:mm')} onPress={() => open('time')} />}
+      {withTime && <Button label={clockText(value, formats)} onPress={() => open('time')} />}
     </View>
   );
 }

@@ -8,10 +8,12 @@ type Props = { label: string; value: string; icon?: ReactNode; testID?: string }
 export function Fact({ label, value, icon, testID }: Props): ReactElement {
   return (
     <View testID={testID} className="flex-row justify-between gap-3">
-      <Text tone="slate">{label}</Text>
-      <View className="flex-1 flex-row items-center justify-end gap-1.5">
+      <Text tone="slate" className="max-w-[60%]">
+        {label}
+      </Text>
+      <View className="min-w-0 flex-1 flex-row items-center justify-end gap-1.5">
         {icon}
-        <Text strong className="shrink text-right">
+        <Text strong className="min-w-0 shrink text-right">
           {value}
         </Text>
       </View>

@@ -27,6 +27,8 @@ export function searchFor(query: string): (folded: string) => boolean {
   return (folded) => words.every((word) => folded.includes(word));
 }
 
+export const singleSpaced = (text: string): string => text.trim().replace(/\s+/g, ' ');
+
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const counted = (count: number, one: string, many = `${one}s`): string =>

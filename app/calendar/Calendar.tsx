@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -6,9 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DaySheet } from '@/components/calendar/DaySheet';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { useOpenDay } from '@/components/calendar/useOpenDay';
 import { LoadState } from '@/components/LoadState';
-import { NoPlace } from '@/components/place/NoPlace';
+import { Notice } from '@/components/Notice';
+import { PickPointButton } from '@/components/place/PickPointButton';
 import { placeText } from '@/components/place/placeText';
+import { UsePositionButton } from '@/components/place/UsePositionButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useForecast } from '@/context/useForecast';
@@ -16,7 +18,7 @@ import { useFormats } from '@/context/useFormats';
 import { useNow } from '@/context/useNow';
 import { usePlans } from '@/context/usePlans';
 import { useZoneKey } from '@/context/useZoneKey';
-import { calendarDate, type CalendarDate } from '@/utils/time';
+import { calendarDate } from '@/utils/time';
 import type { TabProps } from '../routes';
 
 /** This month and three more always reach 12 weeks ahead. */
@@ -31,40 +33,49 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
   const plans = usePlans();
   const now = useNow();
   const zone = useZoneKey();
-  const focused = useIsFocused();
-  const [open, setOpen] = useState<CalendarDate | null>(null);
+  const [open, setOpen] = useOpenDay();
   const [earlier, setEarlier] = useState(0);
   const [later, setLater] = useState(MONTHS);
   // This month is drawn first, and the others a moment later.
   const count = earlier + useDeferredValue(later, 1);
   const planned = new Set(plans.items.map(({ date }) => date));
-  if (!place)
-    return (
-      <Screen>
-        <NoPlace />
-      </Screen>
-    );
+  const placeName = place && placeText(place, now, formats).name;
 
   const months = Array.from({ length: count }, (_, i) =>
     calendarDate(addMonths(startOfMonth(now), i - earlier)),
   );
   return (
     <Screen contentContainerStyle={NARROW}>
-      <View className="flex-row items-center gap-2 px-2">
-        <Text size="small" className="flex-1">
-          <Text size="small" strong>
-            {placeText(place, now, formats).name}.
-          </Text>{' '}
-          More fish, better day.
-        </Text>
-        <Button label="Earlier" onPress={() => setEarlier(earlier + 1)} />
+      <View className="gap-2 px-2">
+        {place ? (
+          <Text size="small">
+            <Text size="small" strong>
+              {placeName}.
+            </Text>{' '}
+            More fish, better moon.
+          </Text>
+        ) : (
+          <Notice text="The ratings and times need a place.">
+            <UsePositionButton />
+            <PickPointButton />
+          </Notice>
+        )}
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            testID="plans-open"
+            icon="bookmark-outline"
+            label="Coming plans"
+            className="grow"
+            onPress={() => navigation.navigate('ComingPlans')}
+          />
+          <Button label="Earlier" className="grow" onPress={() => setEarlier(earlier + 1)} />
+        </View>
       </View>
       {(plans.loaded || plans.problem) && <LoadState records={plans} many="plans" />}
       {months.map((first) => (
         <MonthGrid
           key={`${first} ${zone}`}
-          lat={place.lat}
-          lon={place.lon}
+          place={place}
           first={first}
           today={calendarDate(now)}
           planned={planned}
@@ -72,10 +83,11 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
         />
       ))}
       <Button label="Later" className="mx-2" onPress={() => setLater(later + 1)} />
-      {open && focused && (
+      {open && (
         <DaySheet
           key={zone}
           place={place}
+          placeName={placeName}
           date={open}
           plans={plans.items.filter(({ date }) => date === open)}
           onPlan={(plan) => navigation.navigate('PlanForm', plan)}

@@ -22,7 +22,7 @@ export default function PlanForm({ navigation, route }: ScreenProps<'PlanForm'>)
       note: start?.note ?? '',
       spotId: start?.spotId ?? '',
     },
-    read: readPlan,
+    read: (text) => readPlan(text, start?.date ?? null, Date.now()),
     save: (fields) => (id ? plans.update(id, fields) : plans.add(fields)),
     leave: navigation.goBack,
   });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CatchConditions } from '@/components/catches/CatchConditions';
 import { Photo } from '@/components/catches/Photo';
 import { DeleteButton } from '@/components/DeleteButton';
 import { Fact } from '@/components/Fact';
@@ -11,7 +12,7 @@ import { useFormats } from '@/context/useFormats';
 import { useRecord } from '@/context/useRecord';
 import { useServices } from '@/context/useServices';
 import { useSpot } from '@/context/useSpot';
-import { speciesName } from '@/utils/content/species';
+import { catchName } from '@/utils/catches/words';
 import { momentText } from '@/utils/time';
 import { measureText } from '@/utils/units';
 import type { ScreenProps } from '../routes';
@@ -27,7 +28,7 @@ export default function CatchDetail({
   const spot = useSpot(fish?.spotId ?? null);
   if (!fish) return null;
 
-  const name = speciesName(fish.species);
+  const name = catchName(fish);
   const how = fish.measuredWithRuler ? ', by ruler' : '';
   return (
     <Screen>
@@ -49,6 +50,7 @@ export default function CatchDetail({
         <Fact label="Bait" value={fish.bait ?? 'Not noted'} />
       </Card>
       <NotesCard notes={fish.notes} />
+      <CatchConditions fish={fish} spot={spot} />
       <Button
         testID="catch-edit"
         icon="create-outline"

@@ -1,27 +1,24 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { PhotoField } from '@/components/catches/PhotoField';
+import { SizeFields } from '@/components/catches/SizeFields';
+import { SpeciesField } from '@/components/catches/SpeciesField';
+import { useConditions } from '@/components/catches/useConditions';
+import { useSpotHere } from '@/components/catches/useSpotHere';
 import { BaitField } from '@/components/form/BaitField';
-import { DateField, MeasureField, SelectField, TextField } from '@/components/form/fields';
+import { DateField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SpotField } from '@/components/form/SpotField';
 import { useEntryForm } from '@/components/form/useEntryForm';
+import { useCatches } from '@/context/useCatches';
 import { usePreferences } from '@/context/usePreferences';
 import { useRecord } from '@/context/useRecord';
 import { useServices } from '@/context/useServices';
 import { useTarget } from '@/context/useTarget';
 import type { Catch } from '@/utils/catches/catch';
-import { speciesChoicesWith } from '@/utils/content/species';
+import { lastOfSession } from '@/utils/catches/suggestions';
 import { catchText, readCatch, type CatchFields } from '@/utils/forms/catch';
 import type { ScreenProps } from '../routes';
-
-const BLANK = {
-  weightKg: null,
-  photoUri: null,
-  bait: null,
-  notes: null,
-};
 
 type Props = ScreenProps<'CatchForm'> & { stored: Catch | null };
 
@@ -30,16 +27,23 @@ function Form({ navigation, route, stored }: Props): ReactElement {
   const { units } = usePreferences();
   const { species } = useTarget();
   const { id, spotId = null, rulerCm, recovered } = route.params;
-  const [start] = useState<CatchFields>(
-    () =>
-      stored ?? {
-        ...BLANK,
-        species: species.id,
-        caughtAt: Date.now(),
-        spotId,
-        lengthCm: rulerCm ?? null,
-      },
-  );
+  const [start] = useState((): CatchFields => {
+    if (stored) return stored;
+    const caughtAt = Date.now();
+    const last = lastOfSession(catches.get().items, caughtAt);
+    return {
+      species: last?.species ?? species.id,
+      otherName: last?.otherName ?? null,
+      bait: last?.bait ?? null,
+      caughtAt,
+      spotId,
+      lengthCm: rulerCm ?? null,
+      weightKg: null,
+      photoUri: null,
+      notes: null,
+    };
+  });
+  const conditionsFor = useConditions(stored);
   const [copyingPhoto, setCopyingPhoto] = useState(false);
   const byRuler = stored?.measuredWithRuler ?? rulerCm !== undefined;
   useEffect(() => (recovered ? () => catchDrafts.forget() : undefined), [recovered, catchDrafts]);
@@ -48,8 +52,10 @@ function Form({ navigation, route, stored }: Props): ReactElement {
     text: catchText(start, units),
     typed: recovered ? catchDrafts.recovered?.text : undefined,
     read: (text) => readCatch(text, start, units, Date.now()),
-    save(fields) {
-      const all = { ...fields, measuredWithRuler: byRuler && fields.lengthCm === start.lengthCm };
+    async save(fields) {
+      const conditions = await conditionsFor(fields);
+      const measuredWithRuler = byRuler && fields.lengthCm === start.lengthCm;
+      const all = { ...fields, conditions, measuredWithRuler };
       return id ? catches.update(id, all) : catches.add(all);
     },
     leave: () =>
@@ -59,6 +65,12 @@ function Form({ navigation, route, stored }: Props): ReactElement {
   const {
     field: { value: photo, onChange: setPhoto },
   } = useController({ control, name: 'photoUri' });
+  useSpotHere(!id && !recovered, (here) => {
+    // A fix can come late. By then the user may have chosen a spot, or an earlier time.
+    const typed = form.getValues();
+    if (typed.spotId === '' && typed.caughtAt === start.caughtAt && !entry.saving)
+      form.resetField('spotId', { defaultValue: here });
+  });
 
   return (
     <FormScreen
@@ -67,31 +79,8 @@ function Form({ navigation, route, stored }: Props): ReactElement {
       saveLabel={copyingPhoto ? 'Adding the photo…' : 'Save catch'}
       saveID="catch-save"
     >
-      <SelectField
-        control={control}
-        name="species"
-        label="Species"
-        testID="catch-species"
-        choices={speciesChoicesWith(start.species)}
-      />
-      <View className="flex-row gap-2">
-        <MeasureField
-          control={control}
-          name="lengthCm"
-          quantity="length"
-          label="Length"
-          testID="catch-length"
-          className="flex-1"
-        />
-        <MeasureField
-          control={control}
-          name="weightKg"
-          quantity="weight"
-          label="Weight"
-          testID="catch-weight"
-          className="flex-1"
-        />
-      </View>
+      <SpeciesField control={control} first={start.species} />
+      <SizeFields control={control} />
       <PhotoField
         id={photo}
         onChange={setPhoto}
@@ -115,5 +104,7 @@ function Form({ navigation, route, stored }: Props): ReactElement {
 export default function CatchForm(props: ScreenProps<'CatchForm'>): ReactElement | null {
   const { id } = props.route.params;
   const stored = useRecord(useServices().catches, id);
-  return id && !stored ? null : <Form {...props} stored={stored} />;
+  // A new catch starts from the last one, so the form waits until that is known.
+  const { loaded, problem } = useCatches();
+  return (id ? stored : loaded || problem) ? <Form {...props} stored={stored} /> : null;
 }

@@ -1,35 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { CatchFilters } from '@/components/catches/CatchFilters';
 import { CatchRow } from '@/components/catches/CatchRow';
 import { Summary } from '@/components/catches/Summary';
 import { Empty } from '@/components/Empty';
 import { List } from '@/components/List';
 import { LoadState } from '@/components/LoadState';
-import { Select } from '@/components/Select';
-import { SpotSelect } from '@/components/spots/SpotSelect';
 import { Heading } from '@/components/Text';
 import { useCatches } from '@/context/useCatches';
 import { useNow } from '@/context/useNow';
-import { useSpot } from '@/context/useSpot';
+import { useServices } from '@/context/useServices';
 import { useZoneKey } from '@/context/useZoneKey';
-import { filterCatches, PERIODS, type Period } from '@/utils/catches/statistics';
-import { orNone } from '@/utils/choices';
-import { SPECIES_CHOICES } from '@/utils/content/species';
+import { ALL_CATCHES, filterCatches } from '@/utils/catches/filter';
 import { counted } from '@/utils/text';
 import type { TabProps } from '../routes';
 
 export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
   const catches = useCatches();
+  const { spots } = useServices();
   const now = useNow();
   const zone = useZoneKey();
-  const [species, setSpecies] = useState('');
-  const [period, setPeriod] = useState<Period>('all');
-  const [chosenSpot, setChosenSpot] = useState('');
-  // A spot that has been deleted stops filtering.
-  const spotId = useSpot(chosenSpot)?.id ?? '';
-  const any = catches.loaded && catches.items.length > 0;
-  const found = any ? filterCatches(catches.items, { species, spotId, period }, now) : [];
+  const [chosen, setChosen] = useState(ALL_CATCHES);
+  // A deleted spot stops filtering. Unlike `useSpot`, this does not load the spots.
+  const spotId = useSyncExternalStore(spots.subscribe, () => spots.find(chosen.spotId)?.id ?? '');
+  const filter = { ...chosen, spotId };
+  const found = filterCatches(catches.items, filter, now);
+  const filtered = found !== catches.items;
+  const any = catches.items.length > 0;
+  const all = counted(catches.items.length, 'catch', 'catches');
 
   const header = (
     <>
@@ -52,35 +51,18 @@ export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
       <LoadState records={catches} many="catches" />
       {any && (
         <>
-          <Summary catches={catches.items} />
-          <Heading testID="catch-count">{counted(found.length, 'catch', 'catches')}</Heading>
-          <View className="gap-1.5">
-            <View className="flex-row gap-1.5">
-              <Select
-                testID="filter-species"
-                label="Species"
-                className="flex-1"
-                choices={orNone('All species', SPECIES_CHOICES)}
-                value={species}
-                onChange={setSpecies}
+          <CatchFilters catches={catches.items} filter={filter} onChange={setChosen} />
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <Heading testID="catch-count">{filtered ? `${found.length} of ${all}` : all}</Heading>
+            {filtered && (
+              <Button
+                testID="filter-clear"
+                label="Clear filters"
+                onPress={() => setChosen(ALL_CATCHES)}
               />
-              <Select
-                testID="filter-period"
-                label="Period"
-                className="flex-1"
-                choices={PERIODS}
-                value={period}
-                onChange={setPeriod}
-              />
-            </View>
-            <SpotSelect
-              testID="filter-spot"
-              label="Spot"
-              none="All spots"
-              value={spotId}
-              onChange={setChosenSpot}
-            />
+            )}
           </View>
+          {found.length > 0 && <Summary catches={found} />}
         </>
       )}
     </>

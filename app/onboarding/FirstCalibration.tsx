@@ -4,16 +4,11 @@ import { useCoreServices } from '@/context/useCoreServices';
 
 export default function FirstCalibration(): ReactElement {
   const { preferences } = useCoreServices();
+  const finish = (): Promise<void> => preferences.finishOnboarding();
   return (
     <Calibrator
-      onSave={(pxPerMm) =>
-        preferences.change({ pxPerMm }).then(() => preferences.finishOnboarding())
-      }
-      leave={{
-        label: 'Skip',
-        testID: 'onboarding-skip-ruler',
-        action: () => preferences.finishOnboarding(),
-      }}
+      onSaved={finish}
+      leave={{ label: 'Skip', testID: 'onboarding-skip-ruler', action: finish }}
     />
   );
 }

@@ -3,15 +3,19 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { calendarDays, phaseName, type CalendarDay } from '@/utils/astronomy';
+import { useFormats } from '@/context/useFormats';
+import { calendarDays } from '@/utils/astronomy';
 import type { Point } from '@/utils/geography';
+import { ANYWHERE, dayPhaseName } from '@/utils/plans/day';
 import { calendarDate, daySpan, dayText, type CalendarDate } from '@/utils/time';
 import { Fishes, Icon } from '../Icon';
 import { MoonIcon } from '../MoonIcon';
 import { Tappable } from '../Tappable';
 import { Text, Title } from '../Text';
 
-type Props = Point & {
+type Props = {
+  /** With none, the days have a moon but no rating. */
+  place: Point | null;
   /** The month's first day. */
   first: CalendarDate;
   today: CalendarDate;
@@ -19,24 +23,24 @@ type Props = Point & {
   onOpen: (date: CalendarDate) => void;
 };
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const COLUMN = { width: '14.285%' } as const;
 
-export const dayPhaseName = ({ syzygy, moonPhase }: CalendarDay): string =>
-  phaseName(syzygy ? Number(syzygy.kind === 'full') / 2 : moonPhase);
-
-export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): ReactElement {
+export function MonthGrid({ place, first, today, planned, onOpen }: Props): ReactElement {
+  const { weekStartsOn } = useFormats();
+  // The same numbers in a new object are no reason to work the month out again.
+  const { lat, lon } = place ?? ANYWHERE;
   const { start } = daySpan(first);
   const days = calendarDays(
     { lat, lon },
     eachDayOfInterval({ start, end: endOfMonth(start) }).map(calendarDate),
   );
-  const blanks = (new Date(start).getDay() + 6) % 7;
+  const blanks = (new Date(start).getDay() + 7 - weekStartsOn) % 7;
   return (
     <View className="overflow-hidden rounded-2xl border-2 border-ink bg-sand">
       <Title className="px-3 pb-1 pt-2">{format(start, 'MMMM yyyy')}</Title>
       <View className="flex-row flex-wrap">
-        {WEEKDAYS.map((name) => (
+        {[...WEEKDAYS.slice(weekStartsOn), ...WEEKDAYS.slice(0, weekStartsOn)].map((name) => (
           <Text
             key={name}
             aria-hidden
@@ -55,7 +59,7 @@ export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): R
             key={day.date}
             testID={`day-${day.date}`}
             role="button"
-            aria-label={`${dayText(day.start)}, ${dayPhaseName(day)}, ${day.rating} of 4 fish${planned.has(day.date) ? ', has a plan' : ''}`}
+            aria-label={`${dayText(day.start)}, ${dayPhaseName(day)}${place ? `, ${day.rating} of 4 fish` : ''}${planned.has(day.date) ? ', has a plan' : ''}`}
             onPress={() => onOpen(day.date)}
             style={COLUMN}
             className={`items-center gap-0.5 border-t border-ink/20 py-1 active:opacity-60 ${day.date === today ? 'bg-white' : ''}`}
@@ -72,7 +76,7 @@ export function MonthGrid({ lat, lon, first, today, planned, onOpen }: Props): R
               {planned.has(day.date) && <Icon name="bookmark" size={12} tone="alarm" />}
             </View>
             <MoonIcon phase={day.moonPhase} lat={lat} />
-            <Fishes stacked count={day.rating} />
+            {place && <Fishes stacked count={day.rating} />}
           </Tappable>
         ))}
       </View>

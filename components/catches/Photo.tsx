@@ -1,20 +1,18 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useLoaded } from '@/context/useLoaded';
 import { useServices } from '@/context/useServices';
+import { clamp } from '@/utils/numbers';
 import { Notice } from '../Notice';
 import { palette } from '../theme';
 
-const FRAME = {
-  width: '100%',
-  aspectRatio: 4 / 3,
-  borderRadius: 12,
-  backgroundColor: palette.ink,
-} as const;
+const FRAME = { width: '100%', borderRadius: 12, backgroundColor: palette.ink } as const;
 
+/** The frame takes the photo's own shape, short of a panorama's. */
 export function Photo({ id }: { id: string }): ReactElement {
   const { photos } = useServices();
   const uri = useLoaded(id, () => photos.dataUri(id));
+  const [aspectRatio, setAspectRatio] = useState(4 / 3);
   if (uri === null) return <Notice text="The photo could not be opened." />;
   // No cache: a copy there would be readable, and outlive the catch.
   return (
@@ -24,7 +22,8 @@ export function Photo({ id }: { id: string }): ReactElement {
       accessibilityLabel="Photo of the catch"
       cachePolicy="none"
       contentFit="contain"
-      style={FRAME}
+      onLoad={({ source }) => setAspectRatio(clamp(source.width / source.height || 1, 9 / 21, 3))}
+      style={{ ...FRAME, aspectRatio }}
     />
   );
 }

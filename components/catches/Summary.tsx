@@ -1,89 +1,61 @@
-import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePreferences } from '@/context/usePreferences';
 import { rankBaits } from '@/utils/catches/baits';
 import type { Catch } from '@/utils/catches/catch';
-import { tallyMonths, tallySpecies, type MonthTally } from '@/utils/catches/statistics';
-import { sizeText } from '@/utils/catches/words';
-import { speciesName } from '@/utils/content/species';
-import { counted } from '@/utils/text';
+import { tallySpecies, tallyMonths } from '@/utils/catches/statistics';
+import { bestBaitText, catchName, recordText } from '@/utils/catches/words';
 import { Card } from '../Card';
 import { Text } from '../Text';
+import { ConditionCounts } from './ConditionCounts';
+import { MonthChart } from './MonthChart';
 
-const BAR_HEIGHT = 64;
+// Each card is a component, so that the compiler counts again only when its catches change.
+type Props = { catches: Catch[] };
 
-function MonthChart({ months }: { months: MonthTally[] }): ReactElement {
-  const most = Math.max(...months.map(({ count }) => count));
+function Species({ catches }: Props): ReactElement {
+  const { units } = usePreferences();
+  const tallies = tallySpecies(catches);
   return (
-    <Card title="Catches per month">
-      <View className="flex-row items-end gap-0.5">
-        {months.map(({ start, count }) => (
-          <View
-            key={start}
-            testID="stats-month"
-            accessible
-            role="img"
-            aria-label={`${format(start, 'MMMM yyyy')}: ${count}`}
-            className="flex-1 items-center"
-          >
-            <Text
-              size="tiny"
-              strong
-              allowFontScaling={false}
-              style={{ fontSize: most > 99 ? 9 : 12 }}
-            >
-              {count || ''}
-            </Text>
-            <View
-              className="w-full rounded-t bg-ink"
-              style={{ height: 1 + (BAR_HEIGHT * count) / most }}
-            />
-            <Text size="tiny" maxFontSizeMultiplier={1.3}>
-              {format(start, 'MMMMM')}
-            </Text>
-          </View>
-        ))}
-      </View>
-      <Text size="tiny" tone="slate" className="text-center">
-        {format(months[0].start, 'MMM yyyy')} to{' '}
-        {format(months[months.length - 1].start, 'MMM yyyy')}
-      </Text>
+    <Card tight title="By species">
+      {tallies.map((tally) => (
+        <View
+          key={tally.kind}
+          testID={`stats-species-${tally.longest.species}`}
+          className="flex-row flex-wrap items-baseline justify-between gap-x-3"
+        >
+          <Text strong className="max-w-full">
+            {catchName(tally.longest)} × {tally.count}{' '}
+          </Text>
+          <Text size="small">{recordText(tally, units)}</Text>
+        </View>
+      ))}
     </Card>
   );
 }
 
-/** Figures for one or more catches, newest first. */
-export function Summary({ catches }: { catches: Catch[] }): ReactElement {
-  const { units } = usePreferences();
-  const [bait] = rankBaits(catches);
+function Patterns({ catches }: Props): ReactElement {
+  const bait = bestBaitText(rankBaits(catches));
   return (
     <>
-      <Card title="By species">
-        {tallySpecies(catches).map(({ species, count, largest }) => (
-          <View
-            key={species}
-            testID={`stats-species-${species}`}
-            className="flex-row flex-wrap items-baseline justify-between gap-x-3"
-          >
-            <Text strong>
-              {speciesName(species)} × {count}{' '}
-            </Text>
-            <Text size="small">
-              {largest.lengthCm || largest.weightKg ? 'largest ' : ''}
-              {sizeText(largest, units)}
-            </Text>
-          </View>
-        ))}
-      </Card>
-      <MonthChart months={tallyMonths(catches)} />
-      <Card title="Best bait">
+      <MonthChart years={tallyMonths(catches)} />
+      <Card tight title="Best bait">
         <Text testID="stats-bait" strong={!!bait}>
-          {bait
-            ? `${bait.name}, with ${counted(bait.count, 'catch', 'catches')}`
-            : 'Note the bait with each catch to find out.'}
+          {bait ?? 'Note the bait with each catch to find out.'}
         </Text>
       </Card>
+      <ConditionCounts catches={catches} />
+    </>
+  );
+}
+
+/** Figures for one or more catches, newest first. All but the first card follow a moment later. */
+export function Summary({ catches }: Props): ReactElement {
+  const later = useDeferredValue<Catch[] | null>(catches, null);
+  return (
+    <>
+      <Species catches={catches} />
+      {later && <Patterns catches={later} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { useCatches } from '@/context/useCatches';
@@ -13,8 +13,9 @@ export function BaitField<Fields extends FieldValues>(bound: Bound<Fields>): Rea
   const {
     field: { value, onChange },
   } = useController(bound);
-  const spots = useSpots().items;
-  const catches = useCatches().items;
+  // Deferred, so that neither opening the form nor saving it waits for the ranking.
+  const spots = useDeferredValue(useSpots().items, []);
+  const catches = useDeferredValue(useCatches().items, []);
   // By hand, since the compiler would rank them all again on every keystroke.
   const ranked = useMemo(() => rankBaits(spots, catches), [spots, catches]);
   const suggestions = suggestBaits(ranked, value);

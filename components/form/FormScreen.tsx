@@ -1,12 +1,16 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Confirm } from '../Confirm';
 import { Notice } from '../Notice';
+import { LeaveQuestion } from './LeaveQuestion';
+import { RevealContext } from './reveal';
 import type { Entry } from './useEntryForm';
 
 type Props = {
@@ -23,27 +27,31 @@ const KEYBOARD_CLEARANCE = 130;
 
 /** Fields that scroll clear of the keyboard, Save riding on top of it, and a question before leaving. */
 export function FormScreen({ entry, saveLabel, saveID, waiting, children }: Props): ReactElement {
-  const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove((entry.changed || entry.saving) && !entry.finished, ({ data }) => {
-    if (!entry.saving) setLeaving(data.action);
-  });
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const fields = useRef<View>(null);
+  function reveal(field: View): void {
+    if (fields.current)
+      field.measureLayout(fields.current, (_, y) => scroller.current?.scrollTo({ y }));
+  }
 
   return (
     <View className="flex-1">
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ padding: 12, paddingTop: 4 }}
       >
         <Card className="w-full max-w-xl self-center">
           <View
+            ref={fields}
+            collapsable={false}
             className="gap-3"
             aria-busy={entry.saving}
             pointerEvents={entry.saving ? 'none' : 'auto'}
           >
-            {children}
+            <RevealContext value={reveal}>{children}</RevealContext>
           </View>
         </Card>
       </KeyboardAwareScrollView>
@@ -67,19 +75,13 @@ export function FormScreen({ entry, saveLabel, saveID, waiting, children }: Prop
           />
         </View>
       </KeyboardStickyView>
-      {leaving && (
-        <Confirm
-          title="Discard your changes?"
-          text="What you entered has not been saved."
-          yes="Discard"
-          no="Keep editing"
-          onYes={async () => {
-            setLeaving(null);
-            navigation.dispatch(leaving);
-          }}
-          onNo={() => setLeaving(null)}
-        />
-      )}
+      <LeaveQuestion
+        when={(entry.changed || entry.saving) && !entry.finished}
+        hold={entry.saving}
+        title="Discard your changes?"
+        text="What you entered has not been saved."
+        stay="Keep editing"
+      />
     </View>
   );
 }

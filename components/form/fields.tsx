@@ -1,11 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { Platform, View, type TextInput } from 'react-native';
 import { usePreferences } from '@/context/usePreferences';
 import { LIMITS } from '@/utils/schema';
 import { unitSymbol, type Quantity } from '@/utils/units';
 import { DateInput } from '../DateInput';
-import { Input, Labelled, type InputProps } from '../Field';
+import { Input, Labelled, SIGNED_KEYBOARD, type InputProps } from '../Field';
 import { Select, type SelectProps } from '../Select';
+import { useReveal } from './reveal';
 
 export type Bound<Text extends FieldValues> = {
   control: Control<Text>;
@@ -35,6 +37,8 @@ export function TextField<Text extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name });
   const [refused, setRefused] = useState(false);
+  const textInput = useRef<TextInput>(null);
+  const view = useReveal(ref, () => textInput.current?.focus());
 
   function change(text: string): void {
     setRefused(text.length > MOST_PASTED);
@@ -46,21 +50,32 @@ export function TextField<Text extends FieldValues>({
 
   const message = refused ? 'That text is far too long, and was not pasted.' : error?.message;
   return (
-    <Labelled label={input.label} error={message} testID={input.testID} className={className}>
-      <Input
-        {...input}
-        ref={ref}
-        value={value}
-        invalid={!!message}
-        onChangeText={change}
-        onBlur={() => {
-          onSettle?.(value);
-          onBlur();
-        }}
-      />
-    </Labelled>
+    <View ref={view} collapsable={false} className={className}>
+      <Labelled label={input.label} error={message} testID={input.testID}>
+        <Input
+          {...input}
+          ref={textInput}
+          value={value}
+          invalid={!!message}
+          onChangeText={change}
+          onBlur={() => {
+            onSettle?.(value);
+            onBlur();
+          }}
+        />
+      </Labelled>
+    </View>
   );
 }
+
+/**
+ * A number pad has no slash, space or letters for "21 1/2" and "850 g". These keyboards have them,
+ * with the digits on their first page: on Android, that is the one for visible passwords.
+ */
+export const AMOUNT_KEYBOARD = {
+  ...SIGNED_KEYBOARD,
+  keyboardType: Platform.OS === 'android' ? 'visible-password' : SIGNED_KEYBOARD.keyboardType,
+} as const;
 
 export function MeasureField<Text extends FieldValues>({
   quantity,
@@ -70,7 +85,7 @@ export function MeasureField<Text extends FieldValues>({
   const { units } = usePreferences();
   return (
     <TextField<Text>
-      keyboardType="decimal-pad"
+      {...AMOUNT_KEYBOARD}
       {...field}
       label={`${label} (${unitSymbol(quantity, units)})`}
     />
@@ -98,12 +113,15 @@ export function DateField<Text extends FieldValues>({
   ...input
 }: Bound<Text> & { withTime?: boolean }): ReactElement {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+  const view = useReveal(ref);
   return (
-    <Labelled label={input.label} error={error?.message} testID={input.testID}>
-      <DateInput {...input} value={value} onChange={onChange} />
-    </Labelled>
+    <View ref={view} collapsable={false}>
+      <Labelled label={input.label} error={error?.message} testID={input.testID}>
+        <DateInput {...input} value={value} onChange={onChange} />
+      </Labelled>
+    </View>
   );
 }

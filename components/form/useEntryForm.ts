@@ -41,7 +41,7 @@ export function useEntryForm<Text extends FieldValues, Value>({
   leave,
 }: Options<Text, Value>): { form: UseFormReturn<Text>; entry: Entry } {
   const form = useForm<Text>({
-    defaultValues: (typed ?? text) as DefaultValues<Text>,
+    defaultValues: { ...text, ...typed } as DefaultValues<Text>,
     mode: 'onTouched',
     resolver: (values) => {
       const reading = read(values);

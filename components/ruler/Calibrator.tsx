@@ -1,25 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePreferences } from '@/context/usePreferences';
 import { useTask } from '@/context/useTask';
-import { UNCALIBRATED_PX_PER_MM } from '@/services/screen';
 import { CARD_MM } from '@/utils/catches/ruler';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Text, Title } from '../Text';
 import { Handle } from './Handle';
 import { RulerFrame } from './RulerFrame';
+import { useCalibration } from './useCalibration';
 
 type Props = {
-  onSave: (pxPerMm: number) => Promise<unknown>;
+  onSaved: () => Promise<unknown>;
   leave: { label: string; testID: string; action: () => Promise<unknown> };
 };
 
 const SHORTEST = 2 * CARD_MM;
 
-export function Calibrator({ onSave, leave }: Props): ReactElement {
-  const { pxPerMm } = usePreferences();
-  const [cardPx, setCardPx] = useState(CARD_MM * (pxPerMm ?? UNCALIBRATED_PX_PER_MM));
+export function Calibrator({ onSaved, leave }: Props): ReactElement {
+  const { pxPerMm, calibrate } = useCalibration();
+  const [cardPx, setCardPx] = useState(CARD_MM * pxPerMm);
   const task = useTask();
 
   const track = (length: number): ReactElement => (
@@ -71,7 +70,7 @@ export function Calibrator({ onSave, leave }: Props): ReactElement {
         testID="calibration-save"
         kind="main"
         label="It matches"
-        onPress={() => task.run(() => onSave(cardPx / CARD_MM))}
+        onPress={() => task.run(() => calibrate(cardPx / CARD_MM).then(onSaved))}
       />
       <Button testID={leave.testID} label={leave.label} onPress={() => task.run(leave.action)} />
     </RulerFrame>

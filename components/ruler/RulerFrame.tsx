@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -15,6 +16,7 @@ const MARGIN = 6;
 /** The whole long side for measuring, with a column of controls beside it. */
 export function RulerFrame({ track, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
   const [length, setLength] = useState(0);
   const edges = {
     paddingTop: Math.max(insets.top, MARGIN),
@@ -22,7 +24,7 @@ export function RulerFrame({ track, children }: Props): ReactElement {
   };
   return (
     <View className="flex-1 flex-row bg-lagoon">
-      <StatusBar hidden />
+      {focused && <StatusBar hidden />}
       <View style={edges} className="w-[156px] border-r-2 border-ink bg-sand">
         <View
           testID="ruler-track"

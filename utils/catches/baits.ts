@@ -1,4 +1,4 @@
-import { fold } from '../text';
+import { fold, singleSpaced } from '../text';
 
 export type BaitCount = { name: string; count: number };
 
@@ -11,7 +11,7 @@ export function rankBaits(...lists: { bait: string | null }[][]): BaitCount[] {
 
   const baits = new Map<string, BaitCount>();
   for (const [spelling, count] of [...spellings].sort((a, b) => b[1] - a[1])) {
-    const name = spelling.trim().replace(/\s+/g, ' ');
+    const name = singleSpaced(spelling);
     const key = name.normalize().toLowerCase();
     const bait = baits.get(key) ?? { name, count: 0 };
     bait.count += count;

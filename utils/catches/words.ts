@@ -1,6 +1,13 @@
 import { speciesName } from '../content/species';
-import { measureText, type Units } from '../units';
+import type { Formats } from '../formats';
+import { compassPoint } from '../geography';
+import { capitalised, counted } from '../text';
+import { measureText, pressureChangeText, pressureText, windSpeedText, type Units } from '../units';
+import { trendOf } from '../weather/pressure';
+import type { BaitCount } from './baits';
 import { OTHER, type Catch } from './catch';
+import type { Conditions } from './conditions';
+import type { KindTally } from './statistics';
 
 export const catchName = ({ species, otherName }: Pick<Catch, 'species' | 'otherName'>): string =>
   species === OTHER ? (otherName ?? 'Other') : speciesName(species);
@@ -11,4 +18,45 @@ export function sizeText({ lengthCm, weightKg }: Catch, units: Units): string {
     weightKg && measureText(weightKg, 'weight', units),
   ];
   return sizes.filter(Boolean).join(', ') || 'not measured';
+}
+
+/** The largest fish of a kind, or the longest and the heaviest where those are two. */
+export function recordText({ longest, heaviest }: KindTally, units: Units): string {
+  const [cm, kg] = [longest.lengthCm, heaviest.weightKg];
+  if (cm && kg && longest.weightKg !== kg)
+    return `longest ${measureText(cm, 'length', units)} · heaviest ${measureText(kg, 'weight', units)}`;
+  return `${cm || kg ? 'largest ' : ''}${sizeText(longest, units)}`;
+}
+
+const MOST_NAMED = 3;
+
+/** The bait with most catches, or those that tie for it. Null if no bait was noted. */
+export function bestBaitText(ranked: BaitCount[]): string | null {
+  if (ranked.length === 0) return null;
+  const catches = counted(ranked[0].count, 'catch', 'catches');
+  const best = ranked.filter(({ count }) => count === ranked[0].count).map(({ name }) => name);
+  if (best.length === 1) return `${best[0]}, with ${catches}`;
+  const names =
+    best.length > MOST_NAMED
+      ? [...best.slice(0, MOST_NAMED), `${best.length - MOST_NAMED} more`]
+      : best;
+  return `A tie: ${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}, with ${catches} each`;
+}
+
+/** The stored weather in the user's units, without what the forecast did not say. */
+export function weatherFacts(
+  { pressureHpa, pressureChangeHpa: change, windMs, windDirDeg, tempC, waterTempC }: Conditions,
+  formats: Formats,
+): { label: string; value: string }[] {
+  const { units } = formats;
+  const from = windDirDeg === null ? '' : ` from ${compassPoint(windDirDeg)}`;
+  return Object.entries({
+    Pressure: pressureHpa !== null && pressureText(pressureHpa, formats),
+    Trend:
+      change !== null &&
+      `${capitalised(trendOf(change))}, ${pressureChangeText(change, formats)} in\u00a03\u00a0h`,
+    Wind: windMs !== null && windSpeedText(windMs, units) + from,
+    Air: tempC !== null && measureText(tempC, 'temperature', units),
+    Water: waterTempC !== null && measureText(waterTempC, 'temperature', units),
+  }).flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }

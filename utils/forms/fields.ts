@@ -1,13 +1,13 @@
-import { readNumber, roundTo } from '../numbers';
 import type { Result } from '../result';
 import { isBlank } from '../text';
-import { amountText, measureText, toStored, type Quantity, type Units } from '../units';
+import { amountText, measureText, unitSymbol, type Units } from '../units';
+import { readAmount, type Measure } from './amounts';
 
 /** What came of a whole form: its values, or a message for each field that was refused. */
 export type FormResult<T> = Result<T, Record<string, string>>;
 
 /** The allowed range, in stored units. */
-export type Range = { label: string; quantity: Quantity; min: number; max: number };
+export type Range = { label: string; quantity: Measure; min: number; max: number };
 
 export function gather<T>(readings: { [K in keyof T]: Result<T[K]> }): FormResult<T> {
   const entries = Object.entries<Result<unknown>>(readings);
@@ -37,13 +37,25 @@ export const required = <T>(reading: Result<T | null>, message: string): Result<
       ? { error: message }
       : { value: reading.value };
 
+export function inRange(value: number, range: Range, units: Units): Result<number> {
+  const { label, quantity, min, max } = range;
+  if (value >= min && value <= max) return { value };
+  // The message rounds its limits, and whatever it names must be accepted.
+  const [least, most] = [min, max].map((bound) => measureText(bound, quantity, units));
+  const symbol = unitSymbol(quantity, units);
+  const named = readAmount(value < min ? least : most, quantity, symbol);
+  if ('value' in named && named.value === value) return { value: value < min ? min : max };
+  return { error: `${label} must be between ${least.replace(` ${symbol}`, '')} and ${most}.` };
+}
+
 /** A measure typed in the user's units. Left as shown, it keeps the stored value to the last digit. */
 export function readMeasure(
   text: string,
-  { label, quantity, min, max }: Range,
+  range: Range,
   units: Units,
   stored: number | null,
 ): Result<number | null> {
+  const { quantity, min, max } = range;
   if (
     stored !== null &&
     stored >= min &&
@@ -51,17 +63,6 @@ export function readMeasure(
     text.trim() === amountText(stored, quantity, units)
   )
     return { value: stored };
-  const typed = readNumber(text);
-  if ('error' in typed || typed.value === null) return typed;
-  const value = roundTo(toStored(typed.value, quantity, units), 8);
-  if (value >= min && value <= max) return { value };
-  // The message rounds its limits, and whatever it names must be accepted.
-  const limit = [min, max].find(
-    (bound) => typed.value === Number(amountText(bound, quantity, units)),
-  );
-  return limit !== undefined
-    ? { value: limit }
-    : {
-        error: `${label} must be between ${amountText(min, quantity, units)} and ${measureText(max, quantity, units)}.`,
-      };
+  const typed = readAmount(text, quantity, unitSymbol(quantity, units));
+  return 'error' in typed || typed.value === null ? typed : inRange(typed.value, range, units);
 }

@@ -1,15 +1,34 @@
+import { addYears } from 'date-fns/addYears';
 import type { Plan } from '../plans/plan';
+import type { Result } from '../result';
 import { LIMITS } from '../schema';
-import { calendarDate } from '../time';
+import { calendarDate, type CalendarDate } from '../time';
 import { gather, readText, required, type FormResult } from './fields';
 
 export type PlanFields = Omit<Plan, 'id' | 'updatedAt'>;
 /** `date` is any moment of the chosen day. */
 export type PlanText = { date: number; note: string; spotId: string };
 
-export const readPlan = ({ date, note, spotId }: PlanText): FormResult<PlanFields> =>
+/** Far from today, a typed date is likely a slip in the year. The form's own date always passes. */
+function readDate(time: number, original: CalendarDate | null, now: number): Result<CalendarDate> {
+  if (Number.isNaN(time)) return { error: 'Enter a full date.' };
+  const value = calendarDate(time);
+  const fault =
+    value > calendarDate(addYears(now, 2))
+      ? 'over two years ahead'
+      : value < calendarDate(addYears(now, -1)) && 'over a year ago';
+  return fault && value !== original
+    ? { error: `That day in ${new Date(time).getFullYear()} is ${fault}. Check the year.` }
+    : { value };
+}
+
+export const readPlan = (
+  { date, note, spotId }: PlanText,
+  original: CalendarDate | null,
+  now: number,
+): FormResult<PlanFields> =>
   gather<PlanFields>({
-    date: Number.isNaN(date) ? { error: 'Enter a full date.' } : { value: calendarDate(date) },
+    date: readDate(date, original, now),
     note: required(readText(note, 'The note', LIMITS.notes), 'Write a note for this plan.'),
     spotId: { value: spotId || null },
   });

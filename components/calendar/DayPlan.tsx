@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormats } from '@/context/useFormats';
+import { useSpot } from '@/context/useSpot';
+import { calendarDays } from '@/utils/astronomy';
+import { periodsText } from '@/utils/plans/day';
+import type { Plan } from '@/utils/plans/plan';
+import { ClockNote } from '../ClockNote';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+
+/** A plan, with the feeding periods at its own spot. */
+export function DayPlan({ plan, onPress }: { plan: Plan; onPress: () => void }): ReactElement {
+  const formats = useFormats();
+  const spot = useSpot(plan.spotId);
+  const day = spot && calendarDays(spot, [plan.date])[0];
+  return (
+    <View className="gap-1">
+      <ListRow
+        testID="plan-row"
+        title={plan.note}
+        detail={spot?.name ?? 'No spot'}
+        onPress={onPress}
+      />
+      {day && (
+        <View testID="plan-periods" className="px-1">
+          <Text size="small">Major there: {periodsText(day, 'major', formats, ', ')}</Text>
+          <Text size="small">Minor there: {periodsText(day, 'minor', formats, ', ')}</Text>
+          <ClockNote place={spot} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser's stack has no transitions. */
+export const RETURN_EVENT = 'focus';

@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useIsPresent } from '@/context/useIsPresent';
+import { usePosition } from '@/context/usePosition';
+import { useServices } from '@/context/useServices';
+import { useSpots } from '@/context/useSpots';
+import { spotAt } from '@/utils/catches/suggestions';
+
+/** Takes a fix if that is allowed, and tells once which saved spot the user stands at, if any. */
+export function useSpotHere(wanted: boolean, onFound: (spotId: string) => void): void {
+  const { locator } = useServices();
+  const { fix } = usePosition();
+  const fresh = useIsPresent(fix);
+  const spots = useSpots().items;
+  const told = useRef(false);
+  const tell = useEffectEvent(onFound);
+
+  useEffect(() => {
+    if (wanted) void locator.locate({ ask: false });
+  }, [wanted, locator]);
+
+  useEffect(() => {
+    const spot = wanted && !told.current && fresh && fix && spotAt(fix, spots);
+    if (!spot) return;
+    told.current = true;
+    tell(spot.id);
+  }, [wanted, fresh, fix, spots]);
+}

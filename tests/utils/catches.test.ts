@@ -1,0 +1,236 @@
+import * as fc from 'fast-check';
+import { biteAt } from '@/utils/bite/forecast';
+import { rankBaits } from '@/utils/catches/baits';
+import { ALL_CATCHES, filterCatches, kindChoices, periodChoices } from '@/utils/catches/filter';
+import { conditionsOf } from '@/utils/catches/recordConditions';
+import { addUp, rescaled } from '@/utils/catches/ruler';
+import { tallyConditions, tallyMonths, tallySpecies } from '@/utils/catches/statistics';
+import { lastOfSession, spotAt } from '@/utils/catches/suggestions';
+import { bestBaitText, catchName, recordText } from '@/utils/catches/words';
+import { SPECIES, speciesById } from '@/utils/content/species';
+import { inSeason } from '@/utils/plans/day';
+import { DAY, HOUR, MINUTE } from '@/utils/time';
+import { amountText } from '@/utils/units';
+import { aCatch, aSnapshot, aSpot } from '../support/records';
+
+const NOW = Date.UTC(2027, 0, 6, 10, 20);
+const SPOT = aSpot();
+
+describe('the summary', () => {
+  test.each([
+    [[{ weightKg: 14 }, { lengthCm: 22, weightKg: 0.3 }], 'longest 22 cm · heaviest 14 kg'],
+    [[{ lengthCm: 60 }, { lengthCm: 72 }, {}], 'largest 72 cm'],
+    [[{ lengthCm: 72 }, { lengthCm: 72, weightKg: 3 }, { weightKg: 3 }], 'largest 72 cm, 3 kg'],
+    [[{ weightKg: 2 }, { weightKg: 11 }], 'largest 11 kg'],
+    [[{}], 'not measured'],
+  ])('%j gives “%s”, in either order', (sizes, text) => {
+    const catches = sizes.map((size) => aCatch({ lengthCm: null, ...size }));
+    for (const list of [catches, [...catches].reverse()])
+      expect(recordText(tallySpecies(list)[0], 'metric')).toBe(text);
+  });
+
+  test('each typed name counts by itself, and can be filtered by', () => {
+    const catches = ['Döbel', 'Wrasse', 'dobel'].map((otherName) =>
+      aCatch({ species: 'other', otherName }),
+    );
+    expect(tallySpecies(catches).map(({ longest, count }) => [catchName(longest), count])).toEqual([
+      ['Döbel', 2],
+      ['Wrasse', 1],
+    ]);
+    const { value: kind } = kindChoices(catches, '').find(({ label }) => label === 'Wrasse');
+    expect(filterCatches(catches, { ...ALL_CATCHES, kind }, NOW)).toEqual([catches[1]]);
+    expect(kindChoices([], kind)[0]).toEqual({ value: kind, label: 'Wrasse' });
+  });
+
+  test.each([
+    ['', null],
+    ['Worm worm Jig', 'Worm, with 2 catches'],
+    ['Worm Jig', 'A tie: Worm and Jig, with 1 catch each'],
+    ['A B C D E', 'A tie: A, B, C and 2 more, with 1 catch each'],
+  ])('the best bait of %j', (baits, text) => {
+    expect(bestBaitText(rankBaits(baits.split(' ').map((bait) => ({ bait }))))).toBe(text);
+  });
+
+  test('every catch is on the chart, and in the filter of its year', () => {
+    const time = fc.integer({ min: Date.parse('0026-01-01'), max: Date.parse('2072-12-31') });
+    fc.assert(
+      fc.property(fc.array(time), (times) => {
+        const catches = times.sort((a, b) => b - a).map((caughtAt) => aCatch({ caughtAt }));
+        const charted = tallyMonths(catches).flatMap(({ year, months }) =>
+          months.flatMap((count, month) => Array(count).fill(12 * year + month)),
+        );
+        expect(charted.sort()).toEqual(
+          times.map((t) => 12 * new Date(t).getFullYear() + new Date(t).getMonth()).sort(),
+        );
+        const byYear = periodChoices(catches, 'all', NOW)
+          .slice(3)
+          .flatMap(({ value }) => filterCatches(catches, { ...ALL_CATCHES, period: value }, NOW));
+        expect(byYear).toHaveLength(catches.length);
+      }),
+    );
+  });
+
+  test('a catch dated far ahead is not among the last days', () => {
+    const catches = [NOW + 400 * DAY, NOW].map((caughtAt) => aCatch({ caughtAt }));
+    for (const period of ['week', 'month', 'year'])
+      expect(filterCatches(catches, { ...ALL_CATCHES, period }, NOW)).toEqual([catches[1]]);
+  });
+
+  test('conditions are counted only where they are known', () => {
+    const catches = [
+      { pressureChangeHpa: -1, windMs: 8 },
+      { pressureChangeHpa: 0.9, windMs: null },
+      { pressureChangeHpa: null, windMs: 0 },
+      null,
+    ].map((conditions) => aCatch({ conditions }));
+    expect(tallyConditions(catches)).toMatchObject({
+      pressure: { falling: 1, steady: 1, rising: 0 },
+      wind: { light: 1, moderate: 0, strong: 1 },
+      withWeather: 3,
+    });
+  });
+});
+
+describe('a new catch starts from', () => {
+  test('the latest catch of the last six hours', () => {
+    const last = (...ages) =>
+      lastOfSession(
+        ages.map((age) => aCatch({ id: age, caughtAt: NOW - age })),
+        NOW,
+      )?.id;
+    expect([last(), last(6 * HOUR + 1), last(6 * HOUR), last(-DAY, HOUR, 2 * HOUR)]).toEqual([
+      undefined,
+      undefined,
+      6 * HOUR,
+      HOUR,
+    ]);
+  });
+
+  test('the nearest spot within 100 m of a precise fix', () => {
+    const fix = { lat: SPOT.lat, lon: SPOT.lon, accuracyM: 8 };
+    const north = (metres) => aSpot({ id: metres, lat: SPOT.lat + metres / 111_195 });
+    expect(spotAt(fix, [99, 40, 60].map(north)).id).toBe(40);
+    expect(spotAt(fix, [north(99)]).id).toBe(99);
+    expect(spotAt(fix, [north(101), aSpot({ lon: 26 })])).toBeNull();
+    expect(spotAt({ ...fix, accuracyM: 2000 }, [SPOT])).toBeNull();
+  });
+});
+
+describe('the conditions of a catch', () => {
+  const snapshot = aSnapshot(NOW, (hour) => ({ pressureHpa: 1015 - 0.7 * hour, tempC: 9 + hour }));
+  const NOTHING = { spot: null, fix: null, manualWaterTempC: null, savedWeather: async () => null };
+  const AT_SPOT = {
+    ...NOTHING,
+    spot: SPOT,
+    manualWaterTempC: 6,
+    savedWeather: async () => snapshot,
+  };
+  const fish = aCatch({ spotId: SPOT.id, caughtAt: NOW });
+  const logged = async (fields = {}, known = AT_SPOT) => {
+    const added = { ...fish, ...fields };
+    return { ...added, conditions: await conditionsOf(added, null, known) };
+  };
+  const edit = (before, changes, known) => conditionsOf({ ...before, ...changes }, before, known);
+  const indexOf = (species, weather = snapshot) =>
+    biteAt({ lat: SPOT.lat, species, snapshot: weather, manualWaterTempC: 6, now: NOW }).index;
+
+  test('are its own hour’s, with the index for its species', async () => {
+    expect((await logged()).conditions).toMatchObject({
+      index: indexOf(speciesById('pike')),
+      tempC: 9,
+      pressureHpa: 1015,
+      pressureChangeHpa: -2.1,
+      windMs: 3,
+      awayM: 0,
+    });
+    expect((await logged({ caughtAt: NOW - 5 * HOUR })).conditions.tempC).toBe(4);
+    expect((await logged({ caughtAt: NOW - 3 * DAY })).conditions).toBeNull();
+    expect((await logged({ species: 'other' })).conditions).toMatchObject({
+      index: null,
+      tempC: 9,
+    });
+  });
+
+  test('come from the position only with no spot, and a fix from that time', async () => {
+    const here = { ...AT_SPOT, spot: null, fix: { ...SPOT, takenAt: NOW } };
+    expect((await logged({ spotId: null }, here)).conditions.tempC).toBe(9);
+    expect((await logged({ spotId: null, caughtAt: NOW - HOUR }, here)).conditions).toBeNull();
+    expect((await logged({ spotId: 'unreadable' }, here)).conditions).toBeNull();
+  });
+
+  test('give any species the right index long after the cache has gone', async () => {
+    const orNull = (min, max) => fc.option(fc.integer({ min, max }).map((n) => n / 10));
+    const row = fc.record({
+      pressureHpa: orNull(9900, 10_300),
+      tempC: orNull(-100, 350),
+      windMs: orNull(0, 150),
+      windDirDeg: orNull(0, 3599),
+      waterTempC: orNull(0, 300),
+    });
+    const rows = fc.array(row, { minLength: 7, maxLength: 7 });
+    await fc.assert(
+      fc.asyncProperty(rows, fc.constantFrom(...SPECIES), async (hours, species) => {
+        const weather = aSnapshot(NOW, (hour) => hours[hour + 3]);
+        const known = { ...AT_SPOT, savedWeather: async () => weather };
+        const before = await logged({ species: 'other' }, known);
+        expect(await edit(before, { species: species.id }, NOTHING)).toEqual({
+          ...before.conditions,
+          index: indexOf(species, weather),
+        });
+      }),
+    );
+  });
+
+  test('stay within their hour and place, and are replaced or dropped outside them', async () => {
+    const before = await logged();
+    const tempAfter = async (changes, known = { ...NOTHING, spot: SPOT }) =>
+      (await edit(before, changes, known))?.tempC ?? null;
+    expect(await tempAfter({ notes: 'Fought hard' })).toBe(9);
+    expect(await tempAfter({ caughtAt: NOW - 20 * MINUTE })).toBe(9);
+    expect(await tempAfter({ caughtAt: NOW - 21 * MINUTE })).toBeNull();
+    expect(await tempAfter({ caughtAt: NOW - 21 * MINUTE }, AT_SPOT)).toBe(8);
+    expect(
+      await tempAfter({ spotId: 'beside' }, { ...NOTHING, spot: aSpot({ lat: 61.485 }) }),
+    ).toBe(9);
+    expect(await tempAfter({ spotId: 'far' }, { ...NOTHING, spot: aSpot({ lat: 62 }) })).toBeNull();
+    expect(await tempAfter({ spotId: null }, NOTHING)).toBeNull();
+  });
+});
+
+describe('the ruler', () => {
+  test('shows parts that add up to its total', () => {
+    const tails = fc.array(fc.double({ min: 0, max: 800, noNaN: true }), { minLength: 1 });
+    fc.assert(
+      fc.property(tails, fc.constantFrom('metric', 'imperial'), (points, units) => {
+        const parts = points.map((tail) => ({ nose: 0, tail }));
+        const { amounts, totalCm } = addUp(parts, 6.1, units);
+        expect(Number(amountText(totalCm, 'length', units))).toBeCloseTo(
+          amounts.reduce((sum, amount) => sum + Number(amount), 0),
+          6,
+        );
+      }),
+    );
+  });
+
+  test('keeps its calibration relative to the screen', () => {
+    expect([
+      rescaled({ pxPerMm: 6, calibratedScreenPt: 400 }, 360),
+      rescaled({ pxPerMm: 6, calibratedScreenPt: null }, 360),
+      rescaled({ pxPerMm: 6, calibratedScreenPt: 344 }, 690),
+      rescaled({ pxPerMm: null, calibratedScreenPt: null }, 360),
+    ]).toEqual([5.4, 6, null, null]);
+  });
+});
+
+test('the fish in season are the region’s, and six months on in the south', () => {
+  const ids = (group, place, month) =>
+    inSeason(group, place, Date.UTC(2027, month, 15)).map(({ id }) => id);
+  const [warsaw, taupo] = [
+    { lat: 52, lon: 21 },
+    { lat: -39, lon: 176 },
+  ];
+  expect(ids('predator', warsaw, 9)).toContain('pike');
+  expect(ids('predator', warsaw, 9)).not.toContain('walleye');
+  expect(ids('whitefish', warsaw, 0)).not.toContain('carp');
+  expect(ids('whitefish', taupo, 0)).toContain('carp');
+});
