@@ -44,7 +44,9 @@ const depthIn = (element: Element | undefined): string =>
 const isDepth = (element: Element): boolean =>
   DEPTH_NAME.test(element.attributes.name ?? element.tagName) && depthIn(element) !== '';
 
-const oneLine = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+/** Line breaks and unusual spaces become one plain space. Plain spaces stay as they were typed. */
+const oneLine = (text: string): string =>
+  (/[^\S ]/.test(text) ? text.replace(/\s+/g, ' ') : text).trim();
 
 /** Counts characters as the forms do, and never cuts an emoji in two. */
 function shortened(text: string, limit: number): string {
