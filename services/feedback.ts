@@ -4,3 +4,8 @@ import * as Haptics from 'expo-haptics';
 export function buzz(): void {
   Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(() => undefined);
 }
+
+/** A longer one, which says without a look at the screen that something is done. */
+export function buzzDone(): void {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => undefined);
+}

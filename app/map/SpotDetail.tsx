@@ -32,7 +32,7 @@ export default function SpotDetail({
 }: ScreenProps<'SpotDetail'>): ReactElement | null {
   const formats = useFormats();
   const { id } = route.params;
-  const { places } = useServices();
+  const { places, locator } = useServices();
   const { units } = formats;
   const spot = useSpot(id);
   const catches = useCatches();
@@ -47,6 +47,10 @@ export default function SpotDetail({
   async function forecastHere(): Promise<void> {
     await places.choose({ kind: 'spot', id });
     navigation.popTo('Tabs', { screen: 'Dashboard' });
+  }
+  function goThere(): void {
+    locator.destination.goTo(id);
+    navigation.popTo('Tabs', { screen: 'Map' });
   }
 
   const header = (
@@ -71,13 +75,23 @@ export default function SpotDetail({
             `. Changed ${momentText(spot.updatedAt, formats)}`}
         </Text>
       </Card>
-      <Button
-        testID="spot-forecast"
-        kind="main"
-        icon="fish"
-        label="Forecast here"
-        onPress={() => task.run(forecastHere)}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          testID="spot-goto"
+          kind="main"
+          icon="navigate"
+          label="Go to"
+          className="grow"
+          onPress={goThere}
+        />
+        <Button
+          testID="spot-forecast"
+          icon="fish"
+          label="Forecast here"
+          className="grow"
+          onPress={() => task.run(forecastHere)}
+        />
+      </View>
       <Notice alarm text={task.problem} />
       <View className="flex-row gap-2">
         <Button
@@ -86,12 +100,7 @@ export default function SpotDetail({
           className="flex-1"
           onPress={() => navigation.navigate('SpotForm', { id })}
         />
-        <DeleteSpotButton
-          testID="spot-detail-delete"
-          className="flex-1"
-          spot={spot}
-          onDeleted={navigation.goBack}
-        />
+        <DeleteSpotButton testID="spot-detail-delete" spot={spot} onDeleted={navigation.goBack} />
       </View>
       <NotesCard notes={spot.notes} />
       <Heading>Plans</Heading>

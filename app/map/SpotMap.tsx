@@ -1,54 +1,50 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LoadState } from '@/components/LoadState';
+import { GoToPanel } from '@/components/map/GoToPanel';
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { StackSheet } from '@/components/map/StackSheet';
+import { useMark } from '@/components/map/useMark';
 import { useSpotMap } from '@/components/map/useSpotMap';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/Sheet';
+import { MySpots } from '@/components/spots/MySpots';
 import { SpotCard } from '@/components/spots/SpotCard';
-import { SpotList } from '@/components/spots/SpotList';
-import { SpotRow } from '@/components/spots/SpotRow';
 import { UndoBar } from '@/components/spots/UndoBar';
 import { Text } from '@/components/Text';
-import { useFormats } from '@/context/useFormats';
 import { useServices } from '@/context/useServices';
-import { useTask } from '@/context/useTask';
+import { useStore } from '@/context/useStore';
 import { buzz } from '@/services/feedback';
-import { valueOf } from '@/utils/errors';
 import type { Point } from '@/utils/geography';
 import { WHOLE_WORLD } from '@/utils/map/viewport';
 import { roundTo } from '@/utils/numbers';
-import { momentText } from '@/utils/time';
 import type { TabProps } from '../routes';
 
-const MOST_IN_STACK = 50;
-
 export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactElement {
-  const formats = useFormats();
-  const { locator, spots: spotService } = useServices();
-  const saved = route.params?.show;
-  const { map, spots, pins, selected, cardOnTop, stack, select, tap, jumpTo, showAll } =
-    useSpotMap(saved);
-  // The list stays until the next save, which the map then shows.
-  const [list, setList] = useState<{ since: typeof saved } | null>(null);
-  const listing = list !== null && list.since === saved;
-  const locating = useTask();
-  useFocusEffect(useCallback(() => locator.watch(), [locator]));
+  const { locator } = useServices();
+  const { destination } = locator;
+  const { trip } = useStore(destination);
+  const shown = route.params?.show;
+  const { map, spots, pins, selected, target, cardOnTop, stack, select, tap, jumpTo, showAll } =
+    useSpotMap(shown, trip);
+  // The list stays until the next save or trip, which the map then shows.
+  const [list, setList] = useState<{ shown: typeof shown; trip: typeof trip } | null>(null);
+  const listing = list !== null && list.shown === shown && list.trip === trip;
+  const marking = useMark(({ id }) => navigation.setParams({ show: { ids: [id] } }));
+  const focused = useIsFocused();
+  useEffect(() => (focused ? locator.watch() : undefined), [focused, locator]);
 
   const addAt = ({ lat, lon }: Point): void =>
     navigation.navigate('SpotForm', { at: { lat: roundTo(lat, 6), lon: roundTo(lon, 6) } });
-  async function addHere(): Promise<void> {
-    const { lat, lon } = valueOf(await locator.presentFix());
-    const spot = await spotService.add({ lat, lon, name: momentText(Date.now(), formats) });
-    navigation.setParams({ show: { ids: [spot.id] } });
-  }
 
   const card = selected && (
     <SpotCard
       key={selected.id}
       spot={selected}
+      marked={marking.last?.spot === selected ? marking.last : undefined}
+      onGoTo={() => destination.goTo(selected.id)}
+      onLogCatch={() => navigation.navigate('CatchForm', { spotId: selected.id })}
       onOpen={() => navigation.navigate('SpotDetail', { id: selected.id })}
       onEdit={() => navigation.navigate('SpotForm', { id: selected.id })}
       onClose={() => select(null)}
@@ -56,18 +52,18 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
   );
   const messages = (
     <>
-      <Notice alarm text={locating.problem} onDismiss={locating.dismiss} />
+      <Notice alarm text={marking.problem} onDismiss={marking.dismiss} />
       <UndoBar />
     </>
   );
 
   return (
     <View className="flex-1">
+      {target && focused && <GoToPanel spot={target} onStop={() => destination.stop()} />}
       {listing ? (
-        <SpotList
-          rowID="spot-row"
+        <MySpots
           header={messages}
-          onPress={(spot) => {
+          onOpen={(spot) => {
             jumpTo(spot);
             setList(null);
           }}
@@ -77,6 +73,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
           testID="map-surface"
           map={map}
           pins={pins}
+          target={target}
           onTap={tap}
           onLongPress={(point) => {
             buzz();
@@ -92,14 +89,19 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
             <>
               <LoadState records={spots} many="spots" />
               {spots.loaded && spots.items.length === 0 && (
-                <View
-                  pointerEvents="none"
-                  className="mb-5 self-center rounded-xl bg-white px-3 py-2"
-                >
+                <View pointerEvents="none" className="self-center rounded-xl bg-white px-3 py-2">
                   <Text size="small" className="text-center">
-                    Press and hold the map to save a spot.
+                    Press and hold the map to save a spot, or import waypoints from the list.
                   </Text>
                 </View>
+              )}
+              {target && !map.following && !selected && (
+                <Button
+                  icon="navigate"
+                  label="Follow me"
+                  className="self-center"
+                  onPress={() => map.follow()}
+                />
               )}
               {messages}
               {!cardOnTop && card}
@@ -113,21 +115,20 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
           iconOnly
           icon={listing ? 'map-outline' : 'list'}
           label={listing ? 'Show the map' : 'Show the list'}
-          onPress={() => setList(listing ? null : { since: saved })}
+          onPress={() => setList(listing ? null : { shown, trip })}
         />
         <Button
           testID="spot-here"
+          kind="main"
+          icon="pin"
           label="Save my position"
-          className="shrink grow"
-          busy={locating.busy}
-          onPress={() => locating.run(addHere)}
+          className="flex-1"
+          busy={marking.busy}
+          onPress={marking.mark}
         />
         <Button
           testID="spot-add"
-          kind="main"
-          icon="add"
           label="Add"
-          className="grow"
           onPress={() =>
             map.view && map.view !== WHOLE_WORLD
               ? addAt(map.view)
@@ -135,20 +136,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
           }
         />
       </View>
-      {stack && (
-        <Sheet
-          testID="spot-stack"
-          title={`${stack.length} spots here`}
-          onClose={() => select(selected)}
-        >
-          {stack.slice(0, MOST_IN_STACK).map((spot) => (
-            <SpotRow key={spot.id} testID="spot-choice" spot={spot} from={null} onPress={select} />
-          ))}
-          {stack.length > MOST_IN_STACK && (
-            <Text size="small">Search the list for the others.</Text>
-          )}
-        </Sheet>
-      )}
+      {stack && <StackSheet spots={stack} onChoose={select} onClose={() => select(selected)} />}
     </View>
   );
 }

@@ -6,9 +6,8 @@ import { usePreferences } from '@/context/usePreferences';
 import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import { hasMapProvider } from '@/services/mapProvider';
-import { UserError } from '@/utils/errors';
-import { MAX_ZOOM, MIN_ZOOM, SPOT_ZOOM } from '@/utils/map/viewport';
-import { clamp } from '@/utils/numbers';
+import { valueOf } from '@/utils/errors';
+import { SPOT_ZOOM } from '@/utils/map/viewport';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -23,6 +22,7 @@ import { useSurfaceChoice } from './useSurfaceChoice';
 type Props = Pick<SurfaceProps, 'pins' | 'onTap' | 'onLongPress'> & {
   map: MapView;
   testID: string;
+  target?: SurfaceProps['target'];
   /** More buttons for the column at the side. */
   controls?: ReactNode;
   top?: ReactNode;
@@ -33,16 +33,17 @@ type Props = Pick<SurfaceProps, 'pins' | 'onTap' | 'onLongPress'> & {
 export function MapCanvas({
   map,
   testID,
+  target = null,
   controls,
   top,
   bottom,
   ...handlers
 }: Props): ReactElement {
-  const { view, goal, size, setSize, moveTo, onViewChange } = map;
+  const { view, goal, size, setSize, zoomBy, onViewChange, onDrag } = map;
   const { locator } = useServices();
   const { fix } = usePosition();
   const fixIsPresent = useIsPresent(fix);
-  const { provider, fallback, onLoaded, retry } = useSurfaceChoice();
+  const { provider, possible, fallback, onLoaded, onMove, decline, retry } = useSurfaceChoice();
   const { mapStyle } = usePreferences();
   const locating = useTask();
 
@@ -53,20 +54,14 @@ export function MapCanvas({
       goal,
       size,
       onViewChange,
+      onDrag,
+      target,
       fix,
       fixIsPresent,
     };
-  const zoomBy = (levels: number): void => {
-    if (view) moveTo({ ...view, zoom: clamp(view.zoom + levels, MIN_ZOOM, MAX_ZOOM) });
-  };
   async function goToPosition(): Promise<void> {
-    const here = await locator.presentFix();
-    if ('error' in here) throw new UserError(here.error);
-    moveTo({
-      lat: here.value.lat,
-      lon: here.value.lon,
-      zoom: Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1),
-    });
+    const { lat, lon } = valueOf(await locator.presentFix());
+    map.follow({ lat, lon, zoom: Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1) });
   }
 
   return (
@@ -83,16 +78,34 @@ export function MapCanvas({
       >
         {surface &&
           (provider ? (
-            <ProviderMap {...surface} satellite={mapStyle === 'satellite'} onLoaded={onLoaded} />
+            <ProviderMap
+              {...surface}
+              satellite={mapStyle === 'satellite'}
+              onLoaded={onLoaded}
+              onMove={onMove}
+            />
           ) : (
             <GridMap {...surface} />
           ))}
       </View>
       <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-2">
         {top}
-        <View pointerEvents="box-none" className="flex-1 flex-row justify-between gap-2 pt-3">
-          <View pointerEvents="none" className="flex-1 items-start gap-1">
-            {view && <ScaleBar view={view} />}
+        <View
+          pointerEvents="box-none"
+          className={`flex-1 flex-row justify-between gap-2 overflow-hidden pt-3 ${possible ? 'min-h-14' : ''}`}
+        >
+          <View pointerEvents="box-none" className="flex-1 items-start gap-1">
+            <View pointerEvents="box-none" className="flex-row items-start gap-1.5">
+              {possible && (
+                <Button
+                  iconOnly
+                  icon={provider ? 'grid-outline' : 'map-outline'}
+                  label={provider ? 'Switch to the grid' : 'Switch to the map'}
+                  onPress={provider ? decline : retry}
+                />
+              )}
+              {view && <ScaleBar view={view} />}
+            </View>
             {fallback && (
               <Text size="tiny" strong className="rounded-md bg-white/90 px-1.5 py-1">
                 {fallback}

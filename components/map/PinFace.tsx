@@ -1,17 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { NAME_WIDTH, PIN_SIZE, type Pin } from '@/utils/map/pins';
+import { usePreferences } from '@/context/usePreferences';
+import { PIN_SIZE, type Pin } from '@/utils/map/pins';
+import { measureText } from '@/utils/units';
 import { Icon } from '../Icon';
 import { FONTS, palette } from '../theme';
 
 // Plain styles rather than classes, since a hundred of these can mount in one frame.
 
-export type PinLook = Pick<Pin, 'count' | 'name' | 'named' | 'selected'>;
+export type PinLook = Pick<Pin, 'count' | 'name' | 'depthM' | 'labelWidth' | 'selected'>;
 
 export const pinLabel = ({ name, count }: PinLook): string => name ?? `${count} spots`;
 
-/** A marker's disc and name. The name hangs outside the parent's box, to the right of the disc. */
-export function PinFace({ count, name, named, selected }: PinLook): ReactElement {
+function Depth({ metres }: { metres: number }): ReactElement {
+  return (
+    <Text allowFontScaling={false} numberOfLines={1} style={styles.depth}>
+      {measureText(metres, 'depth', usePreferences().units)}
+    </Text>
+  );
+}
+
+/** A marker's disc and label. The label hangs outside the parent's box, to the right of the disc. */
+export function PinFace({ count, name, depthM, labelWidth, selected }: PinLook): ReactElement {
   if (name === null) {
     return (
       <View style={[styles.disc, styles.cluster]}>
@@ -26,11 +36,14 @@ export function PinFace({ count, name, named, selected }: PinLook): ReactElement
       <View style={[styles.disc, selected ? styles.selected : styles.spot]}>
         <Icon name="fish" size={selected ? 24 : 18} tone="white" />
       </View>
-      {named && (
-        <View style={styles.nameBox}>
-          <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, styles.name]}>
-            {name}
-          </Text>
+      {labelWidth > 0 && (
+        <View style={[styles.labelBox, { width: labelWidth }]}>
+          <View style={styles.label}>
+            <Text allowFontScaling={false} numberOfLines={1} style={styles.text}>
+              {name}
+            </Text>
+            {depthM !== null && <Depth metres={depthM} />}
+          </View>
         </View>
       )}
     </>
@@ -42,6 +55,7 @@ export function PositionDot({ present }: { present: boolean }): ReactElement {
 }
 
 export const DOT_SIZE = 20;
+export const LINE_WIDTH = 4;
 export const ACCURACY_FILL = `${palette.deep}22`;
 
 const disc = (size: number): object => ({
@@ -66,22 +80,22 @@ const styles = StyleSheet.create({
   },
   cluster: { ...disc(40), backgroundColor: palette.sand, borderColor: palette.ink },
   text: { fontFamily: FONTS.strong, fontSize: 13, color: palette.ink },
-  nameBox: {
+  depth: { fontFamily: FONTS.body, fontSize: 12, lineHeight: 14, color: palette.ink },
+  labelBox: {
     position: 'absolute',
     left: PIN_SIZE,
-    width: NAME_WIDTH,
     height: PIN_SIZE,
     justifyContent: 'center',
     alignItems: 'flex-start',
-    pointerEvents: 'none',
   },
-  name: {
-    maxWidth: NAME_WIDTH,
+  label: {
+    maxWidth: '100%',
     backgroundColor: palette.white,
+    borderColor: palette.lagoon,
+    borderWidth: 1,
     borderRadius: 6,
-    paddingHorizontal: 5,
+    paddingHorizontal: 4,
     paddingVertical: 1,
-    overflow: 'hidden',
   },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 3 },
   present: { backgroundColor: palette.deep, borderColor: palette.white },

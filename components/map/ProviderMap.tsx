@@ -1,13 +1,22 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker, type LatLng, type MapMarkerProps } from 'react-native-maps';
+import MapView, {
+  Circle,
+  Marker,
+  Polyline,
+  type LatLng,
+  type MapMarkerProps,
+} from 'react-native-maps';
+import { usePreferences } from '@/context/usePreferences';
 import type { Point } from '@/utils/geography';
-import { NAME_WIDTH, PIN_SIZE, pinUnder, type Pin } from '@/utils/map/pins';
+import { PIN_SIZE, pinUnder, type Pin } from '@/utils/map/pins';
 import { fromRegion, offsetOf, toRegion } from '@/utils/map/viewport';
 import { palette } from '../theme';
-import { ACCURACY_FILL, PinFace, pinLabel, PositionDot } from './PinFace';
+import { ACCURACY_FILL, LINE_WIDTH, PinFace, pinLabel, PositionDot } from './PinFace';
 import type { ProviderProps } from './surface';
 import { useGoal } from './useGoal';
+
+const CENTRE = Platform.OS === 'android' ? 'edges' : 'screen';
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
 const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lon: longitude });
@@ -23,13 +32,13 @@ function StillMarker(props: MapMarkerProps & { children: ReactNode }): ReactElem
 }
 
 function PinMarker({ pin, onPress }: { pin: Pin; onPress: () => void }): ReactElement {
-  const width = PIN_SIZE + (pin.named ? NAME_WIDTH : 0);
+  const width = PIN_SIZE + pin.labelWidth;
   return (
     <StillMarker
       testID={pin.name === null ? 'spot-cluster' : 'spot-marker'}
       accessibilityLabel={pinLabel(pin)}
       coordinate={toLatLng(pin)}
-      // The disc, not the disc and its name, sits on the spot. Google reads one, and Apple the other.
+      // The disc, not the disc and its label, sits on the spot. Google reads one, and Apple the other.
       anchor={{ x: PIN_SIZE / 2 / width, y: 0.5 }}
       centerOffset={{ x: (width - PIN_SIZE) / 2, y: 0 }}
       zIndex={pin.selected ? 2 : 1}
@@ -51,21 +60,26 @@ export function ProviderMap({
   pins,
   fix,
   fixIsPresent,
+  target,
   satellite,
+  onDrag,
+  onMove,
   onViewChange,
   onTap,
   onLongPress,
   onLoaded,
 }: ProviderProps): ReactElement {
   const map = useRef<MapView>(null);
-  const [initialRegion] = useState(() => toRegion(view, size));
+  const [initialRegion] = useState(() => toRegion(view, size, CENTRE));
   const [ready, setReady] = useState(false);
-  useGoal(goal, (target) => map.current?.animateToRegion(toRegion(target, size), 250));
+  const { units } = usePreferences();
+  useGoal(goal, (next) => map.current?.animateToRegion(toRegion(next, size, CENTRE), 250));
+  const pinAt = (point: Point): Pin | null => pinUnder(offsetOf(point, view), pins, view);
 
   function onMapReady(): void {
     setReady(true);
     // A move asked for before now was dropped.
-    if (goal) map.current?.animateToRegion(toRegion(view, size), 1);
+    if (goal) map.current?.animateToRegion(toRegion(view, size, CENTRE), 1);
     // Apple's map never reports that its tiles have loaded, so being ready has to do.
     if (Platform.OS === 'ios') onLoaded();
   }
@@ -85,13 +99,16 @@ export function ProviderMap({
       toolbarEnabled={false}
       onMapReady={onMapReady}
       onMapLoaded={onLoaded}
-      onRegionChangeComplete={(region) => ready && onViewChange(fromRegion(region, size), true)}
+      onPanDrag={onDrag}
+      onRegionChange={onMove}
+      onRegionChangeComplete={(region) =>
+        ready && onViewChange(fromRegion(region, size, CENTRE), true)
+      }
       onLongPress={({ nativeEvent }) => onLongPress(toPoint(nativeEvent.coordinate))}
       onPress={({ nativeEvent }) => {
         // A tap on a marker can reach the map as well, and must not undo the selection.
         const onMarker =
-          nativeEvent.action === 'marker-press' ||
-          pinUnder(offsetOf(toPoint(nativeEvent.coordinate), view), pins, view);
+          nativeEvent.action === 'marker-press' || pinAt(toPoint(nativeEvent.coordinate));
         if (!onMarker) onTap(null);
       }}
     >
@@ -103,11 +120,22 @@ export function ProviderMap({
           strokeColor={palette.deep}
         />
       )}
+      {fix && target && (
+        <Polyline
+          coordinates={[fix, target].map(toLatLng)}
+          strokeColor={palette.alarm}
+          strokeWidth={LINE_WIDTH}
+        />
+      )}
       {fix && (
         <StillMarker
           key={`position ${fixIsPresent}`}
           testID="map-position"
           coordinate={toLatLng(fix)}
+          // The dot lies over the markers, and passes a tap on to the one beneath it.
+          zIndex={3}
+          stopPropagation
+          onPress={() => onTap(pinAt(fix))}
         >
           <PositionDot present={fixIsPresent} />
         </StillMarker>
@@ -115,7 +143,15 @@ export function ProviderMap({
       {pins.map((pin) => (
         // A still marker is repainted by mounting it anew, so its look is part of its key.
         <PinMarker
-          key={[pin.id, pin.count, pin.named && pin.name, pin.selected].join()}
+          key={[
+            pin.id,
+            pin.count,
+            pin.labelWidth,
+            pin.name,
+            pin.depthM,
+            units,
+            pin.selected,
+          ].join()}
           pin={pin}
           onPress={() => onTap(pin)}
         />

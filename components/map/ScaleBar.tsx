@@ -8,7 +8,7 @@ import { Text } from '../Text';
 export function ScaleBar({ view }: { view: Viewport }): ReactElement {
   const { width, label } = scaleBar(view, usePreferences().units);
   return (
-    <View testID="map-scale" className="rounded-md bg-white/90 px-1.5 pb-1">
+    <View testID="map-scale" pointerEvents="none" className="rounded-md bg-white/90 px-1.5 pb-1">
       <Text size="tiny" strong>
         {label}
       </Text>

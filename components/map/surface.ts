@@ -11,6 +11,10 @@ export type SurfaceProps = {
   fix: Fix | null;
   /** Whether the fix is recent enough to be drawn as the present position. */
   fixIsPresent: boolean;
+  /** Where the line from the fix leads. */
+  target: Point | null;
+  /** A finger has begun to move the map. */
+  onDrag: () => void;
   /** `settled` is false while a finger is still moving the map. */
   onViewChange: (view: Viewport, settled: boolean) => void;
   /** With the marker that was tapped, or null for open water. */
@@ -18,7 +22,11 @@ export type SurfaceProps = {
   onLongPress: (point: Point) => void;
 };
 
-export type ProviderProps = SurfaceProps & { satellite: boolean; onLoaded: () => void };
+export type ProviderProps = SurfaceProps & {
+  satellite: boolean;
+  onLoaded: () => void;
+  onMove: () => void;
+};
 
 /** Markers and lines are drawn this far beyond each edge, so that they are there before they show. */
 export const OVERSCAN = 110;

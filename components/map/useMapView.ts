@@ -1,13 +1,19 @@
 import { startTransition, useState } from 'react';
-import type { Size, Viewport } from '@/utils/map/viewport';
+import { MAX_ZOOM, MIN_ZOOM, type Size, type Viewport } from '@/utils/map/viewport';
+import { clamp } from '@/utils/numbers';
 import type { SurfaceProps } from './surface';
 
-export type MapView = Pick<SurfaceProps, 'goal' | 'onViewChange'> & {
+export type MapView = Pick<SurfaceProps, 'goal' | 'onViewChange' | 'onDrag'> & {
   /** Null until the map has a size and knows where to open. */
   view: Viewport | null;
   size: Size | null;
+  /** Whether the map was last sent after the user, and has not been taken elsewhere since. */
+  following: boolean;
   setSize: (size: Size) => void;
   moveTo: (view: Viewport) => void;
+  /** Like `moveTo`, for a view of the user. Without one, the map stays where it is for now. */
+  follow: (view?: Viewport) => void;
+  zoomBy: (levels: number) => void;
 };
 
 /** The view of a map, kept above its surface so that it outlives a switch between them. */
@@ -18,6 +24,7 @@ export function useMapView(
   const [size, setSize] = useState<Size | null>(null);
   const [view, setView] = useState<Viewport | null>(null);
   const [goal, setGoal] = useState<Viewport | null>(null);
+  const [following, setFollowing] = useState(false);
 
   const first = !view && size && opening(size);
   if (first) setView(first);
@@ -28,9 +35,28 @@ export function useMapView(
     setView(next);
     onSettle?.(next);
   }
-  function moveTo(next: Viewport): void {
+  function go(next: Viewport): void {
     setGoal({ ...next });
     onViewChange(next, true);
   }
-  return { view, goal, size, setSize, moveTo, onViewChange };
+  return {
+    view,
+    goal,
+    size,
+    following,
+    setSize,
+    onViewChange,
+    onDrag: () => setFollowing(false),
+    moveTo(next) {
+      setFollowing(false);
+      go(next);
+    },
+    follow(next) {
+      setFollowing(true);
+      if (next) go(next);
+    },
+    zoomBy(levels) {
+      if (view) go({ ...view, zoom: clamp(view.zoom + levels, MIN_ZOOM, MAX_ZOOM) });
+    },
+  };
 }

@@ -4,10 +4,11 @@ import type { Loaded } from '@/context/useRecords';
 import { useServices } from '@/context/useServices';
 import { useSpot } from '@/context/useSpot';
 import { useSpots } from '@/context/useSpots';
-import { openPin, pinsIn, type Pin } from '@/utils/map/pins';
+import type { Trip } from '@/services/location/destination';
+import { viewAbove } from '@/utils/map/guidance';
+import { openPin, PIN_SIZE, pinsIn, type Pin } from '@/utils/map/pins';
 import {
   offsetOf,
-  pointAt,
   SPOT_ZOOM,
   viewOfAll,
   WHOLE_WORLD,
@@ -16,6 +17,7 @@ import {
 } from '@/utils/map/viewport';
 import type { Spot } from '@/utils/spots/spot';
 import { drawnArea } from './surface';
+import { useFollow } from './useFollow';
 import { useMapView, type MapView } from './useMapView';
 
 export type SpotMapState = {
@@ -23,6 +25,8 @@ export type SpotMapState = {
   spots: Loaded<Spot>;
   pins: Pin[];
   selected: Spot | null;
+  /** The spot that the user is going to. */
+  target: Spot | null;
   /** The card goes where it does not hide its spot. */
   cardOnTop: boolean;
   /** Spots at one point, for the user to choose from. */
@@ -33,18 +37,19 @@ export type SpotMapState = {
   showAll: () => void;
 };
 
-const CARD_HEIGHT = 200;
+const CARD_HEIGHT = 256;
 const EDGE = 24;
 const CONTROLS_WIDTH = 60;
 
-/** `saved` names the spots to bring into view. One that is alone is selected. */
-export function useSpotMap(saved: { ids: string[] } | undefined): SpotMapState {
+/** `shown` names the spots to bring into view. One that is alone is selected. */
+export function useSpotMap(shown: { ids: string[] } | undefined, trip: Trip | null): SpotMapState {
   const { spots: spotService, lastMapView, locator } = useServices();
   const { place } = useForecast();
   const spots = useSpots();
   const [selection, setSelection] = useState<{ id: string; cardOnTop: boolean } | null>(null);
   const [stack, setStack] = useState<Spot[] | null>(null);
   const selected = useSpot(selection?.id ?? null);
+  const target = useSpot(trip?.spotId ?? null);
 
   function opening(size: Size): Viewport | null {
     const left = lastMapView.read();
@@ -54,21 +59,29 @@ export function useSpotMap(saved: { ids: string[] } | undefined): SpotMapState {
     const here = locator.get().fix ?? place;
     return here ? { lat: here.lat, lon: here.lon, zoom: SPOT_ZOOM - 1 } : WHOLE_WORLD;
   }
-  const map = useMapView(opening, (view) => lastMapView.keep(view));
+  // On the way to a spot the view changes every second, which is no reason to write to disk.
+  const map = useMapView(opening, (view) => target ?? lastMapView.keep(view));
   const { view, size } = map;
   // The first view is "where it was left" too, unless it was only for want of anything better.
   useEffect(() => {
     if (view && view !== WHOLE_WORLD && !lastMapView.read()) lastMapView.keep(view);
   }, [view, lastMapView]);
 
+  const following = target !== null && map.following;
+  useFollow(map, target, selected ? Math.min(CARD_HEIGHT, (size?.height ?? 0) - 2 * EDGE) : 0);
+
   function select(spot: Spot | null): void {
-    const low = spot && view && size && offsetOf(spot, view).y > size.height / 2 - CARD_HEIGHT;
-    setSelection(spot && { id: spot.id, cardOnTop: !!low });
     setStack(null);
+    if (!spot || !view || !size) return setSelection(null);
+    const { y } = offsetOf(spot, view);
+    const free = size.height / 2 - CARD_HEIGHT - PIN_SIZE / 2;
+    const fitsBelow = following || y <= free;
+    const cardOnTop = !fitsBelow && -y <= free;
+    if (!fitsBelow && !cardOnTop) map.moveTo(viewAbove(CARD_HEIGHT, spot, view.zoom));
+    setSelection({ id: spot.id, cardOnTop });
   }
   function jumpTo(spot: Spot): void {
-    const zoom = Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1);
-    map.moveTo({ ...pointAt({ x: 0, y: CARD_HEIGHT / 2.5 }, { ...spot, zoom }), zoom });
+    map.moveTo(viewAbove(CARD_HEIGHT, spot, Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1)));
     setSelection({ id: spot.id, cardOnTop: false });
   }
   function tap(pin: Pin | null): void {
@@ -98,15 +111,26 @@ export function useSpotMap(saved: { ids: string[] } | undefined): SpotMapState {
   const ready = view !== null && spots.loaded;
   useEffect(() => {
     // eslint-disable-next-line react-hooks/set-state-in-effect -- the route's parameter is an event.
-    if (saved && ready) reveal(saved.ids);
-  }, [saved, ready]);
+    if (shown && ready) reveal(shown.ids);
+  }, [shown, ready]);
+
+  const setOut = useEffectEvent(() => {
+    select(null);
+    map.follow();
+    void locator.presentFix();
+  });
+  useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- so is a new trip.
+    if (trip) setOut();
+  }, [trip]);
 
   return {
     map,
     spots,
-    pins: view && size ? pinsIn(spots.items, selected, view, drawnArea(size)) : [],
+    pins: view && size ? pinsIn(spots.items, selected ?? target, view, drawnArea(size)) : [],
     selected,
-    cardOnTop: selection?.cardOnTop ?? false,
+    target,
+    cardOnTop: !following && (selection?.cardOnTop ?? false),
     stack,
     select,
     tap,

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useCatches } from '@/context/useCatches';
 import { usePreferences } from '@/context/usePreferences';
+import type { Catch } from '@/utils/catches/catch';
+import { catchName, sizeText } from '@/utils/catches/words';
 import { spotSummary } from '@/utils/spots/list';
 import type { Spot } from '@/utils/spots/spot';
+import { counted } from '@/utils/text';
+import { distanceText } from '@/utils/units';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text, Title } from '../Text';
@@ -10,34 +15,87 @@ import { DeleteSpotButton } from './DeleteSpotButton';
 import { SpotBite } from './SpotBite';
 import { SpotCourse } from './SpotCourse';
 
-type Props = { spot: Spot; onOpen: () => void; onEdit: () => void; onClose: () => void };
+type Props = {
+  spot: Spot;
+  /** Given for a spot that has just been saved from a fix. */
+  marked?: { accuracyM: number | null };
+  onGoTo: () => void;
+  onLogCatch: () => void;
+  onOpen: () => void;
+  onEdit: () => void;
+  onClose: () => void;
+};
 
-export function SpotCard({ spot, onOpen, onEdit, onClose }: Props): ReactElement {
-  const summary = spotSummary(spot, usePreferences().units);
+const larger = (a: Catch, b: Catch): Catch =>
+  ((b.lengthCm ?? 0) - (a.lengthCm ?? 0) || (b.weightKg ?? 0) - (a.weightKg ?? 0)) > 0 ? b : a;
+
+function CatchTally({ spotId }: { spotId: string }): ReactElement {
+  const { items, loaded } = useCatches();
+  const { units } = usePreferences();
+  const caught = items.filter((fish) => fish.spotId === spotId);
+  const best = caught.length > 0 && caught.reduce(larger);
+  const none = loaded ? 'No catches here yet' : ' ';
   return (
-    <Card tight testID="spot-card" className="w-full max-w-xl self-center">
-      <View className="flex-row gap-2">
-        <View className="flex-1">
-          <Title numberOfLines={1}>{spot.name}</Title>
-          <Text size="small" numberOfLines={2}>
-            {summary || 'No depth or bait noted'}
-          </Text>
-          <SpotCourse to={spot} />
-          <SpotBite spot={spot} />
+    <Text testID="spot-card-catches" size="small" numberOfLines={2}>
+      {best
+        ? `${counted(caught.length, 'catch', 'catches')} · Best: ${catchName(best)}, ${sizeText(best, units)}`
+        : none}
+    </Text>
+  );
+}
+
+/** It scrolls only where the map is too short for it. */
+export function SpotCard({ spot, marked, ...on }: Props): ReactElement {
+  const { units } = usePreferences();
+  const summary = spotSummary(spot, units);
+  return (
+    <Card tight testID="spot-card" className="w-full max-w-xl shrink self-center">
+      <ScrollView contentContainerClassName="gap-1.5">
+        <View className="flex-row gap-2">
+          <View className="flex-1">
+            <Title numberOfLines={1}>{spot.name}</Title>
+            {marked ? (
+              <Text testID="spot-card-accuracy" size="small" strong>
+                {marked.accuracyM === null
+                  ? 'Saved. The fix’s accuracy is unknown'
+                  : `Saved with an accuracy of ±${distanceText(marked.accuracyM, units)}`}
+              </Text>
+            ) : (
+              <>
+                <Text size="small" numberOfLines={2}>
+                  {summary || 'No depth or bait noted'}
+                </Text>
+                <SpotCourse to={spot} />
+                <CatchTally spotId={spot.id} />
+                <SpotBite spot={spot} />
+              </>
+            )}
+          </View>
+          <Button iconOnly icon="close" label="Close card" onPress={on.onClose} />
         </View>
-        <Button iconOnly icon="close" label="Close card" onPress={onClose} />
-      </View>
-      <View className="flex-row gap-2">
-        <Button
-          testID="spot-card-open"
-          kind="main"
-          label="Open"
-          className="grow"
-          onPress={onOpen}
-        />
-        <Button testID="spot-card-edit" label="Edit" className="grow" onPress={onEdit} />
-        <DeleteSpotButton testID="spot-card-delete" className="grow" spot={spot} />
-      </View>
+        <View className="flex-row flex-wrap gap-1.5">
+          <Button
+            testID="spot-card-goto"
+            kind="main"
+            icon="navigate"
+            label="Go to"
+            className="grow"
+            onPress={on.onGoTo}
+          />
+          <Button
+            testID="spot-card-catch"
+            icon="fish"
+            label="Log catch"
+            className="grow"
+            onPress={on.onLogCatch}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-1.5">
+          <Button testID="spot-card-open" label="Open" className="grow" onPress={on.onOpen} />
+          <Button testID="spot-card-edit" label="Edit" className="grow" onPress={on.onEdit} />
+          <DeleteSpotButton testID="spot-card-delete" spot={spot} />
+        </View>
+      </ScrollView>
     </Card>
   );
 }

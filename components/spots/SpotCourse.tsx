@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { useIsPresent } from '@/context/useIsPresent';
-import { usePosition } from '@/context/usePosition';
+import { useOrigin } from '@/context/useOrigin';
 import { usePreferences } from '@/context/usePreferences';
 import type { Point } from '@/utils/geography';
 import { courseText } from '@/utils/spots/list';
 import { Text } from '../Text';
 
 export function SpotCourse({ to }: { to: Point }): ReactElement | null {
-  const { fix } = usePosition();
+  const { point, words } = useOrigin();
   const { units } = usePreferences();
-  const present = useIsPresent(fix);
   return (
-    fix && (
+    point && (
       <Text size="small" tone="slate">
-        {courseText(fix, to, units)} from {present ? 'you' : 'your last fix'}
+        {courseText(point, to, units)} {words ?? 'from you'}
       </Text>
     )
   );

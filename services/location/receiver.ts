@@ -33,3 +33,12 @@ export async function watchFixes(onFix: (fix: Fix) => void): Promise<() => void>
   );
   return () => watch.remove();
 }
+
+/** Where the top of the phone points, from true north. With no compass it reports nothing. */
+export async function watchCompass(onTurn: (degrees: number | null) => void): Promise<() => void> {
+  // −1 stands for unknown, but Android's true headings can be a little below 0 too.
+  const watch = await Location.watchHeadingAsync(({ trueHeading }) =>
+    onTurn(trueHeading === -1 ? null : trueHeading),
+  );
+  return () => watch.remove();
+}

@@ -22,3 +22,8 @@ export async function watchFixes(onFix: (fix: Fix) => void): Promise<() => void>
   );
   return () => navigator.geolocation.clearWatch(watch);
 }
+
+/** No browser gives a heading from true north. */
+export async function watchCompass(_onTurn: (degrees: number | null) => void): Promise<() => void> {
+  return () => undefined;
+}

@@ -1,11 +1,10 @@
-import Supercluster from 'supercluster';
 import { distanceM, type Point } from '../geography';
 import type { Spot } from '../spots/spot';
+import { clustersIn } from './clusters';
 import {
-  boundsOf,
   MAX_ZOOM,
   offsetOf,
-  TILE,
+  unproject,
   viewOfAll,
   type Size,
   type Viewport,
@@ -18,113 +17,77 @@ export type Pin = Point & {
   count: number;
   /** The spot's name; null for a cluster. */
   name: string | null;
-  /** Whether there is room to write the name beside it. */
-  named: boolean;
+  depthM: number | null;
+  /** The width of the label to its right, which is 0 where there is no room for one. */
+  labelWidth: number;
   selected: boolean;
   spots: () => Spot[];
 };
 
 export const PIN_SIZE = 44;
-export const NAME_WIDTH = 116;
 
-const CLUSTER_RADIUS = 56;
+const WIDEST_LABEL = 120;
+/** Enough for any depth, in either unit. */
+const DEPTH_WIDTH = 64;
+const LETTER_WIDTH = 8;
 /** Spots closer than this are the same place: no zoom would part them. */
 const SAME_PLACE_M = 3;
 
-type Index = Supercluster<Spot>;
+function spotPin(spot: Spot, selected: boolean): Pin {
+  const { id, lat, lon, name, depthM } = spot;
+  const wanted = Math.max(14 + LETTER_WIDTH * name.length, depthM === null ? 0 : DEPTH_WIDTH);
+  const labelWidth = Math.min(WIDEST_LABEL, wanted);
+  return { id, lat, lon, name, depthM, count: 1, labelWidth, selected, spots: () => [spot] };
+}
 
-const indexes = new WeakMap<Spot[], Index[]>();
+const UNLABELLED = { name: null, depthM: null, labelWidth: 0, selected: false };
 
 /**
- * The clusters of one zoom level, built when it is first shown and kept until the spots change.
- * Opening the map or saving a spot therefore pays for one level, not twenty, and panning for none.
+ * The markers within an area around the view. The selected spot always has its own, and is last.
+ * The others keep their order as the view moves, since a native map takes a reordering badly.
  */
-function indexAt(spots: Spot[], zoom: number): Index {
-  const levels = indexes.get(spots) ?? [];
-  indexes.set(spots, levels);
-  levels[zoom] ??= new Supercluster<Spot>({
-    minZoom: zoom,
-    maxZoom: zoom,
-    radius: CLUSTER_RADIUS,
-    extent: TILE,
-  }).load(
-    spots.map((spot) => ({
-      type: 'Feature',
-      properties: spot,
-      geometry: { type: 'Point', coordinates: [spot.lon, spot.lat] },
-    })),
-  );
-  return levels[zoom];
-}
-
-function spotPin(spot: Spot, selected: boolean): Pin {
-  const { id, lat, lon, name } = spot;
-  return { id, lat, lon, name, count: 1, named: false, selected, spots: () => [spot] };
-}
-
-/** The markers within an area around the view. The selected spot always has its own, and is last. */
 export function pinsIn(spots: Spot[], selected: Spot | null, view: Viewport, area: Size): Pin[] {
-  const zoom = Math.floor(view.zoom);
-  const index = indexAt(spots, zoom);
-  const pins = index
-    .getClusters(boundsOf(view, area), zoom)
-    .flatMap(({ properties, geometry }): Pin[] => {
-      if (!('cluster_id' in properties))
-        return properties.id === selected?.id ? [] : [spotPin(properties, false)];
-      const [lon, lat] = geometry.coordinates;
-      const others = (): Spot[] =>
-        index
-          .getLeaves(properties.cluster_id, Infinity)
-          .map((leaf) => leaf.properties)
-          .filter(({ id }) => id !== selected?.id);
-      const mayHoldSelected =
-        selected && length(offsetOf(selected, { lat, lon, zoom })) <= 2 * CLUSTER_RADIUS;
-      const count = mayHoldSelected ? others().length : properties.point_count;
-      if (count === 1) return [spotPin(others()[0], false)];
-      return [
-        {
-          id: `${lat},${lon}`,
-          lat,
-          lon,
-          count,
-          name: null,
-          named: false,
-          selected: false,
-          spots: others,
-        },
-      ];
-    });
+  const pins = clustersIn(spots, selected, view, area)
+    .map(({ id, count, members, ...place }): Pin =>
+      count === 1
+        ? spotPin(members()[0], false)
+        : { ...UNLABELLED, ...unproject(place), id, count, spots: members },
+    )
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
   const offset = selected && offsetOf(selected, view);
   const inArea =
     offset && Math.abs(offset.x) <= area.width / 2 && Math.abs(offset.y) <= area.height / 2;
-  return withNames(inArea ? [...pins, spotPin(selected, true)] : pins, view);
+  return withRoomForLabels(inArea ? [...pins, spotPin(selected, true)] : pins, view);
 }
 
-const length = ({ x, y }: XY): number => Math.hypot(x, y);
-
-/** A name goes to the right of its marker, unless another marker is there. */
-function withNames(pins: Pin[], view: Viewport): Pin[] {
+/** A label goes to the right of its marker, unless another marker is there. */
+function withRoomForLabels(pins: Pin[], view: Viewport): Pin[] {
   const places = pins.map((pin) => offsetOf(pin, view));
   return pins.map((pin, i) => {
-    if (pin.name === null) return pin;
-    const reach = PIN_SIZE + Math.min(NAME_WIDTH, 8 * pin.name.length);
     const { x, y } = places[i];
-    const blocked = places.some(
-      (other, j) => j !== i && other.x >= x && other.x - x < reach && Math.abs(other.y - y) < 28,
-    );
-    return { ...pin, named: !blocked };
+    const reach = PIN_SIZE + pin.labelWidth;
+    const blocked =
+      pin.labelWidth > 0 &&
+      places.some(
+        (other, j) => j !== i && other.x >= x && other.x - x < reach && Math.abs(other.y - y) < 34,
+      );
+    return blocked ? { ...pin, labelWidth: 0 } : pin;
   });
 }
 
-/** The marker under a finger, given as an offset from the middle of the view. */
+/** The marker under a finger, given as an offset from the middle of the view. Discs beat labels. */
 export function pinUnder(finger: XY, pins: Pin[], view: Viewport): Pin | null {
   let [nearest, reach]: [Pin | null, number] = [null, PIN_SIZE * 0.6];
+  let labelled: Pin | null = null;
   for (const pin of pins) {
     const { x, y } = offsetOf(pin, view);
-    const gap = length({ x: x - finger.x, y: y - finger.y });
+    const [right, down] = [finger.x - x, finger.y - y];
+    const gap = Math.hypot(right, down);
     if (gap <= reach) [nearest, reach] = [pin, gap];
+    if (right > 0 && right <= PIN_SIZE / 2 + pin.labelWidth && Math.abs(down) <= PIN_SIZE / 2)
+      labelled = pin;
   }
-  return nearest;
+  return nearest ?? labelled;
 }
 
 /** What a tap on a marker means: a closer view, or the spots to choose from (often just one). */

@@ -85,10 +85,16 @@ export function viewOfAll(points: Point[], size: Size, maxZoom: number = SPOT_ZO
   };
 }
 
-export function toRegion(view: Viewport, size: Size): Region {
+/**
+ * What a region's latitude stands for. For Apple it is the middle of the screen. For Google it is
+ * the mean of the edges' latitudes, which the projection puts nearer to the equator.
+ */
+export type RegionCentre = 'screen' | 'edges';
+
+export function toRegion(view: Viewport, size: Size, centre: RegionCentre): Region {
   const [west, south, east, north] = boundsOf(view, size);
   return {
-    latitude: view.lat,
+    latitude: centre === 'screen' ? view.lat : (north + south) / 2,
     longitude: view.lon,
     latitudeDelta: north - south,
     longitudeDelta: Math.min(360, east - west),
@@ -96,13 +102,16 @@ export function toRegion(view: Viewport, size: Size): Region {
 }
 
 export function fromRegion(
-  { latitude, longitude, longitudeDelta }: Region,
+  { latitude, longitude, latitudeDelta, longitudeDelta }: Region,
   { width }: Size,
+  centre: RegionCentre,
 ): Viewport {
   // A view across the date line can be reported with a negative width.
   const across = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
+  const edge = (side: number): number =>
+    project({ lat: latitude + (side * latitudeDelta) / 2, lon: 0 }).y;
   return {
-    lat: latitude,
+    lat: centre === 'screen' ? latitude : unproject({ x: 0, y: (edge(1) + edge(-1)) / 2 }).lat,
     lon: wrapLongitude(longitude),
     zoom: clamp(Math.log2((360 * width) / (TILE * across)), MIN_ZOOM, MAX_ZOOM),
   };

@@ -2,10 +2,11 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { degreeLines } from '@/utils/map/graticule';
+import { stretchNear } from '@/utils/map/guidance';
 import { palette } from '../../theme';
 import { drawnArea, type SurfaceProps } from '../surface';
 import { DegreeLine } from './DegreeLine';
-import { GridPin, GridPosition } from './GridMarks';
+import { GridAccuracy, GridLine, GridPin, GridPosition } from './GridMarks';
 import { Layer } from './layers';
 import { useCamera } from './useCamera';
 import { useWheel } from './useWheel';
@@ -14,7 +15,7 @@ const SURFACE = { flex: 1, overflow: 'hidden', backgroundColor: palette.shallows
 
 /** The map that needs no network: degree lines, markers and the position. */
 export function GridMap(props: SurfaceProps): ReactElement {
-  const { view, size, pins, fix, fixIsPresent, onTap } = props;
+  const { view, size, pins, fix, fixIsPresent, target, onTap } = props;
   const { frame, drag, gesture, zoomAt } = useCamera(props);
   const surface = useRef<View>(null);
   useWheel(surface, zoomAt);
@@ -42,10 +43,14 @@ export function GridMap(props: SurfaceProps): ReactElement {
           ))}
         </Layer>
         <Layer drag={drag} along="both">
-          {fix && <GridPosition frame={frame} fix={fix} present={fixIsPresent} />}
+          {fix && <GridAccuracy frame={frame} fix={fix} />}
+          {fix && target && (
+            <GridLine frame={frame} {...stretchNear(fix, target, view, size.width + size.height)} />
+          )}
           {pins.map(({ spots: _, ...pin }) => (
             <GridPin key={pin.id} frame={frame} onActivate={activate} {...pin} />
           ))}
+          {fix && <GridPosition frame={frame} fix={fix} present={fixIsPresent} />}
         </Layer>
       </View>
     </GestureDetector>

@@ -2,10 +2,19 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Fix, Point } from '@/utils/geography';
+import type { Stretch } from '@/utils/map/guidance';
 import { PIN_SIZE } from '@/utils/map/pins';
-import { metresPerPoint, project } from '@/utils/map/viewport';
+import { metresPerPoint, project, TILE } from '@/utils/map/viewport';
 import { palette } from '../../theme';
-import { ACCURACY_FILL, DOT_SIZE, PinFace, pinLabel, PositionDot, type PinLook } from '../PinFace';
+import {
+  ACCURACY_FILL,
+  DOT_SIZE,
+  LINE_WIDTH,
+  PinFace,
+  pinLabel,
+  PositionDot,
+  type PinLook,
+} from '../PinFace';
 import { Placed } from './layers';
 import type { Camera } from './useCamera';
 
@@ -40,18 +49,30 @@ export const GridPin = memo(function GridPin({
   );
 });
 
-type PositionProps = { frame: Camera['frame']; fix: Fix; present: boolean };
+type FixProps = { frame: Camera['frame']; fix: Fix };
 
 /** Wider than this, the circle covers the screen anyway. */
 const WIDEST_CIRCLE = 3000;
 
-export function GridPosition({ frame, fix, present }: PositionProps): ReactElement {
+export function GridAccuracy({ frame, fix }: FixProps): ReactElement {
   const acrossAtZoomZero = (2 * (fix.accuracyM ?? 0)) / metresPerPoint({ ...fix, zoom: 0 });
   const circle = useAnimatedStyle(() => {
     const across = Math.min(WIDEST_CIRCLE, acrossAtZoomZero * 2 ** frame.get().zoom);
     const corner = (DOT_SIZE - across) / 2;
     return { width: across, height: across, borderRadius: across / 2, left: corner, top: corner };
   });
+  return (
+    <Placed frame={frame} {...project(fix)} style={styles.position}>
+      <Animated.View testID="map-accuracy" style={[styles.accuracy, circle]} />
+    </Placed>
+  );
+}
+
+export function GridPosition({
+  frame,
+  fix,
+  present,
+}: FixProps & { present: boolean }): ReactElement {
   return (
     <Placed
       frame={frame}
@@ -62,8 +83,30 @@ export function GridPosition({ frame, fix, present }: PositionProps): ReactEleme
       role="img"
       aria-label={present ? 'Your position' : 'Your last known position'}
     >
-      <Animated.View testID="map-accuracy" style={[styles.accuracy, circle]} />
       <PositionDot present={present} />
+    </Placed>
+  );
+}
+
+/** The line is drawn this long, and then stretched. */
+const LINE_LENGTH = 100;
+
+export function GridLine({
+  frame,
+  x,
+  y,
+  length,
+  angleRad,
+}: Stretch & Pick<FixProps, 'frame'>): ReactElement {
+  const stretch = useAnimatedStyle(() => ({
+    transform: [
+      { rotate: `${angleRad.toFixed(5)}rad` },
+      { scaleX: (length * TILE * 2 ** frame.get().zoom) / LINE_LENGTH },
+    ],
+  }));
+  return (
+    <Placed frame={frame} x={x} y={y} style={styles.position}>
+      <Animated.View testID="goto-line" style={[styles.line, stretch]} />
     </Placed>
   );
 }
@@ -80,6 +123,14 @@ const centred = (size: number): ViewStyle => ({
 const styles = StyleSheet.create({
   pin: centred(PIN_SIZE),
   position: { ...centred(DOT_SIZE), pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    left: (DOT_SIZE - LINE_LENGTH) / 2,
+    top: (DOT_SIZE - LINE_WIDTH) / 2,
+    width: LINE_LENGTH,
+    height: LINE_WIDTH,
+    backgroundColor: palette.alarm,
+  },
   accuracy: {
     position: 'absolute',
     backgroundColor: ACCURACY_FILL,

@@ -1,6 +1,7 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { lastTap } from '@/services/tapShield';
 import { pinUnder } from '@/utils/map/pins';
 import {
   MAX_ZOOM,
@@ -50,6 +51,7 @@ export function useCamera({
   goal,
   size,
   pins,
+  onDrag,
   onViewChange,
   onTap,
   onLongPress,
@@ -62,8 +64,12 @@ export function useCamera({
 
   const onFrame = (current: Frame, settled: boolean): void =>
     onViewChange(toView(current), settled);
-  const onTapAt = (current: Frame, finger: XY): void =>
-    onTap(pinUnder(finger, pins, toView(current)));
+  function onTapAt(current: Frame, finger: XY, inWindow: XY): void {
+    const pin = pinUnder(finger, pins, toView(current));
+    // A browser follows a touch with a click, which would land on whatever the touch has opened.
+    if (pin) lastTap.shield(inWindow);
+    onTap(pin);
+  }
   const onHoldAt = (current: Frame, finger: XY): void =>
     onLongPress(pointAt(finger, toView(current)));
 
@@ -88,6 +94,10 @@ export function useCamera({
     reported.set(current);
     scheduleOnRN(onFrame, current, settled);
   };
+  const begin = (): void => {
+    'worklet';
+    scheduleOnRN(onDrag);
+  };
   const settle = (): void => {
     'worklet';
     report(true);
@@ -107,6 +117,7 @@ export function useCamera({
   const pan = Gesture.Pan()
     .minDistance(6)
     .averageTouches(true)
+    .onStart(begin)
     .onChange(({ changeX, changeY }) => {
       'worklet';
       const [x, y] = [drag.get().x + changeX, drag.get().y + changeY];
@@ -119,6 +130,7 @@ export function useCamera({
     })
     .onEnd(settle);
   const pinch = Gesture.Pinch()
+    .onStart(begin)
     // The event's own focal point is measured from the page on web, and from the view on phones.
     .onTouchesMove(({ allTouches: [a, b] }) => {
       'worklet';
@@ -138,7 +150,9 @@ export function useCamera({
     });
   const tap = Gesture.Tap().onEnd((finger, success) => {
     'worklet';
-    if (success) scheduleOnRN(onTapAt, moved(frame.get(), drag.get()), fromMiddle(finger));
+    const inWindow = { x: finger.absoluteX, y: finger.absoluteY };
+    if (success)
+      scheduleOnRN(onTapAt, moved(frame.get(), drag.get()), fromMiddle(finger), inWindow);
   });
 
   function zoomAt(levels: number, at: XY): void {

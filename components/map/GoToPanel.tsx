@@ -1,0 +1,160 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useCompass } from '@/context/useCompass';
+import { useFormats } from '@/context/useFormats';
+import { useIsPresent } from '@/context/useIsPresent';
+import { useNow } from '@/context/useNow';
+import { usePosition } from '@/context/usePosition';
+import { buzzDone } from '@/services/feedback';
+import { LOCATION_FAILURES } from '@/services/location/locator';
+import { compassPoint, type Fix } from '@/utils/geography';
+import { guidanceTo, type Guidance } from '@/utils/map/guidance';
+import type { Spot } from '@/utils/spots/spot';
+import { clockText, relativeDayText } from '@/utils/time';
+import { distanceText } from '@/utils/units';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { palette } from '../theme';
+
+const UP_WORDS = {
+  course: 'Up is your course',
+  compass: 'Up is where the phone points',
+  north: 'North is up',
+};
+
+const ARROW = 'M0 -38L27 28L0 14L-27 28Z';
+const TICK = 'M-22 2L-7 18L23 -16';
+
+function Dial({ way, present }: { way: Guidance; present: boolean }): ReactElement {
+  const there = way.stage === 'there';
+  return (
+    <View
+      testID="goto-arrow"
+      accessible
+      role="img"
+      aria-label={there ? 'Arrived' : `Arrow at ${way.arrowDeg}°. ${UP_WORDS[way.up]}`}
+    >
+      <Svg aria-hidden width={92} height={92} viewBox="-48 -48 96 96">
+        <Circle
+          r={46}
+          fill={there ? palette.moss : palette.white}
+          stroke={palette.ink}
+          strokeWidth={2}
+        />
+        {there ? (
+          <Path
+            d={TICK}
+            fill="none"
+            stroke={palette.white}
+            strokeWidth={9}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        ) : (
+          <G transform={`rotate(${way.arrowDeg})`}>
+            <Path
+              d={ARROW}
+              fill={present ? palette.ink : 'none'}
+              stroke={palette.ink}
+              strokeWidth={3}
+              strokeLinejoin="round"
+            />
+          </G>
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+/** Buzzes on arrival, and again only after the user has been well away. */
+function useArrivalBuzz(stage: Guidance['stage']): void {
+  const buzzed = useRef(false);
+  useEffect(() => {
+    if (stage === 'there' && !buzzed.current) buzzDone();
+    if (stage !== 'near') buzzed.current = stage === 'there';
+  }, [stage]);
+}
+
+function Way({ spot, fix }: { spot: Spot; fix: Fix }): ReactElement {
+  const formats = useFormats();
+  const now = useNow();
+  const { approximate } = usePosition();
+  const present = useIsPresent(fix);
+  const way = guidanceTo(spot, fix, present, useCompass());
+  useArrivalBuzz(way.stage);
+
+  const there = way.stage === 'there';
+  const accuracy = fix.accuracyM ? ` · ±${distanceText(fix.accuracyM, formats.units)}` : '';
+  const taken = `${clockText(fix.takenAt, formats)} ${relativeDayText(fix.takenAt, now)}`;
+  const warning = approximate
+    ? LOCATION_FAILURES.approximate
+    : !present && `Old fix, from ${taken}. Waiting for a new one.`;
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <Dial way={way} present={present} />
+        <View className="flex-1">
+          <Text strong numberOfLines={1} className="mr-11">
+            {spot.name}
+          </Text>
+          <Text
+            testID="goto-distance"
+            strong
+            tone={present ? 'ink' : 'slate'}
+            maxFontSizeMultiplier={1.2}
+            style={{ fontSize: 40, lineHeight: 46 }}
+          >
+            {distanceText(way.metres, formats.units)}
+          </Text>
+          <Text size="small">
+            {!there && `${compassPoint(way.bearingDeg)} (${way.bearingDeg}°) in a straight line`}
+            <Text size="small" strong tone="moss" aria-live="polite">
+              {there && 'You are there'}
+            </Text>
+          </Text>
+          <Text size="tiny" tone="slate">
+            {UP_WORDS[way.up]}
+            {accuracy}
+          </Text>
+        </View>
+      </View>
+      {warning && (
+        <Text testID="goto-warning" role="alert" size="small" strong tone="alarm">
+          {warning}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** The way to a spot. While it is mounted the screen stays awake and the compass runs. */
+export function GoToPanel({ spot, onStop }: { spot: Spot; onStop: () => void }): ReactElement {
+  const { fix, failure } = usePosition();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <View testID="goto" className="gap-1 border-t-2 border-ink bg-sand px-3 py-2">
+      {fix ? (
+        <Way key={spot.id} spot={spot} fix={fix} />
+      ) : (
+        <View className="mr-12 min-h-11">
+          <Text strong numberOfLines={1}>
+            {spot.name}
+          </Text>
+          <Text role="status" size="small" tone={failure ? 'alarm' : 'ink'}>
+            {failure ? LOCATION_FAILURES[failure] : 'Waiting for your position…'}
+          </Text>
+        </View>
+      )}
+      <Button
+        testID="goto-stop"
+        iconOnly
+        icon="close"
+        label="Stop going there"
+        className="absolute right-2 top-2"
+        onPress={onStop}
+      />
+    </View>
+  );
+}
