@@ -110,6 +110,8 @@ test('a name is trimmed, numbered if blank, and kept whole in the notes if it is
     notes: `${'🐟'.repeat(61)}\nDeep`,
   });
   expect(one(`<desc>${'x'.repeat(30_000)}</desc>`).notes).toHaveLength(10_000);
+  const picture = `<img src="data:image/png;base64,${'A'.repeat(5e6)}">`;
+  expect(one(`<desc><![CDATA[Before ${picture} after]]></desc>`).notes).toBe('Before after');
 });
 
 test('text follows its byte-order mark or its declaration, and is never garbled', () => {

@@ -11,9 +11,23 @@ const MOST_TAGS = 50_000;
 /** txml takes these for HTML's, and never returns from one that is not closed. */
 const RAW_TEXT_TAGS = /<\/?(?:script|style)\b/g;
 
+const LONGEST_TEXT = 100_000;
+
+/** Cuts the middle out of any endless text, such as a pasted picture. Its end may close a CDATA. */
+function bounded(xml: string): string {
+  if (xml.length <= MOST_TAGS) return xml;
+  const pieces = xml.split('<', MOST_TAGS);
+  if (pieces.length === MOST_TAGS) throw new RangeError('Too many tags');
+  return pieces
+    .map((piece) =>
+      piece.length > 2 * LONGEST_TEXT
+        ? piece.slice(0, LONGEST_TEXT) + piece.slice(-LONGEST_TEXT)
+        : piece,
+    )
+    .join('<');
+}
+
 function parsed(xml: string): Element {
-  if (xml.length > MOST_TAGS && xml.split('<', MOST_TAGS).length === MOST_TAGS)
-    throw new RangeError('Too many tags');
   // An element that is left open takes in the empty one after it.
   const nodes = parse(`${xml.replace(RAW_TEXT_TAGS, (tag) => tag.toUpperCase())}<end></end>`, {
     selfClosingTags: [],
@@ -27,7 +41,7 @@ function parsed(xml: string): Element {
 /** What `read` makes of one element. Bad XML, or nesting that fills the stack, is damage. */
 export function readElement<T>(text: string, span: Span, read: (element: Element) => T): T {
   try {
-    return read(parsed(text.slice(span.start, span.end)));
+    return read(parsed(bounded(text.slice(span.start, span.end))));
   } catch {
     throw new UserError(damagedAt(text, span.start));
   }
