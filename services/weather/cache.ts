@@ -40,8 +40,10 @@ function withRoomForOne(entries: Entry[], now: number): Entry[] {
 /** An index lists the places, the last used first, so that a launch opens one snapshot and not 20. */
 export class SealedCache {
   private entries: Entry[] | undefined;
-  /** By row. A snapshot is decrypted once, and is served from here even if it could not be written. */
+  /** By row, so that a snapshot is decrypted once. */
   private readonly opened = new Map<string, WeatherSnapshot>();
+  /** By id: what could not be written, which still serves while the app is open. */
+  private readonly unwritten = new Map<string, WeatherSnapshot>();
 
   constructor(private readonly file: Pick<CacheFile, 'read' | 'write'>) {}
 
@@ -70,11 +72,17 @@ export class SealedCache {
   /** A place that was once asked for on purpose never becomes a passing one. */
   async put(snapshot: WeatherSnapshot, passing = false): Promise<void> {
     const { id, lat, lon, fetchedAt } = snapshot;
+    this.unwritten.set(id, snapshot);
     const known = (await this.index()).find((entry) => entry.id === id);
     const row = known?.row ?? randomUUID();
     this.opened.set(row, snapshot);
     const entry = { row, id, lat, lon, fetchedAt, passing: passing && (known?.passing ?? true) };
     await this.store(entry, { [row]: snapshot });
+    this.unwritten.delete(id);
+  }
+
+  isWritten({ id }: WeatherSnapshot): boolean {
+    return !this.unwritten.has(id);
   }
 
   async markUsed({ id }: WeatherSnapshot, passing = false): Promise<void> {
@@ -87,6 +95,7 @@ export class SealedCache {
   forget(): void {
     this.entries = undefined;
     this.opened.clear();
+    this.unwritten.clear();
   }
 
   private async index(): Promise<Entry[]> {
@@ -94,18 +103,22 @@ export class SealedCache {
     return (this.entries ??= stored ?? []);
   }
 
-  /** The point's own entry, then the others by distance. */
-  private async near(point: Point, withinM: number): Promise<Entry[]> {
+  /** The point's own, then the others by distance. An unreadable index is an empty one. */
+  private async near(point: Point, withinM: number): Promise<(Entry | WeatherSnapshot)[]> {
     const own = weatherCell(point).id;
-    return (await this.index())
+    const entries = await this.index().catch(() => []);
+    return [...this.unwritten.values(), ...entries]
       .map((entry) => ({ entry, distance: entry.id === own ? -1 : distanceM(point, entry) }))
       .filter(({ distance }) => distance <= withinM)
       .sort((a, b) => a.distance - b.distance)
       .map(({ entry }) => entry);
   }
 
-  private async open({ row }: Entry): Promise<WeatherSnapshot | null> {
-    const stored = !this.opened.has(row) && (await this.file.read<WeatherSnapshot>(row));
+  private async open(entry: Entry | WeatherSnapshot): Promise<WeatherSnapshot | null> {
+    if ('hours' in entry) return entry;
+    const { row } = entry;
+    const stored =
+      !this.opened.has(row) && (await this.file.read<WeatherSnapshot>(row).catch(() => null));
     // A newer one may have been put meanwhile. An earlier release kept rows that are no weather.
     if (stored && !this.opened.has(row))
       this.opened.set(row, { ...stored, hours: stored.hours.filter(hasWeather) });

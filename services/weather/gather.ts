@@ -35,7 +35,8 @@ export async function gatherWeather(
   let [stopped, timeouts] = [false, 0];
   for (const [cell, point] of cells) {
     onProgress({ done: outcomes.size, total: cells.size });
-    const fresh = await repository.fresh(point);
+    const own = await repository.fresh(point);
+    const fresh = own && repository.isKept(own);
     if (fresh || stopped || signal.aborted) {
       outcomes.set(cell, fresh ? null : undefined);
       continue;
@@ -50,7 +51,12 @@ export async function gatherWeather(
   for (const [cell, point] of cells) {
     const outcome = outcomes.get(cell);
     const snapshot = await repository.saved(point);
-    gathered.set(cell, { snapshot, problem: outcome ?? null, skipped: outcome === undefined });
+    gathered.set(cell, {
+      snapshot,
+      kept: !!snapshot && repository.isKept(snapshot),
+      problem: outcome ?? null,
+      skipped: outcome === undefined,
+    });
   }
   return gathered;
 }

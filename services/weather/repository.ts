@@ -29,12 +29,17 @@ export class WeatherRepository extends Store<{ revision: number }> {
    * covers `time` it may give an unusable one, so ask `isUsable`. An unreadable cache is empty.
    */
   saved(point: Point, time: number = Date.now()): Promise<WeatherSnapshot | null> {
-    return this.cache.find(point, time).catch(() => null);
+    return this.cache.find(point, time);
   }
 
   /** Weather under 30 minutes old: the point's own, or the nearest within a distance. */
   fresh(point: Point, withinM = 0): Promise<WeatherSnapshot | null> {
-    return this.cache.findFresh(point, withinM, Date.now()).catch(() => null);
+    return this.cache.findFresh(point, withinM, Date.now());
+  }
+
+  /** Whether a snapshot will still be here at the next launch. A full disk says no. */
+  isKept(snapshot: WeatherSnapshot): boolean {
+    return this.cache.isWritten(snapshot);
   }
 
   /** Fetches and saves the point's weather. Resolves with what went wrong, and never rejects. */

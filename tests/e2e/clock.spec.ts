@@ -1,5 +1,5 @@
 import { weatherReply } from '../support/replies';
-import { json } from '../support/server';
+import { json, unreachable } from '../support/server';
 import { expect, test } from './app';
 
 const HOUR = 3_600_000;
@@ -21,6 +21,7 @@ test('the clock jumps back: the weather is marked, and a catch can still be edit
   app.server.answer = json(weatherReply(LATE));
   await app.start(LATE);
   await app.addCatch('pike', { 'catch-length': '60' });
+  app.server.answer = unreachable;
   await app.setTime(LATE - 5 * HOUR);
   await app.tap('catch-row');
   await app.tap('catch-edit');

@@ -1,10 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { openVault } from '@/services/storage/vault';
 import { SealedCache } from '@/services/weather/cache';
 import { endpointSource } from '@/services/weather/endpoint';
 import { Forecaster } from '@/services/weather/forecaster';
+import { WeatherRepository } from '@/services/weather/repository';
 import { sampleSource } from '@/services/weather/sample';
+import { hazardsIn } from '@/utils/bite/hazards';
 import { HOUR, MINUTE } from '@/utils/time';
+import { problemText } from '@/utils/weather/problem';
 import { fillDisk, rawSqlIn } from '../device/sqlite';
+import { whenSettled } from '../support/forecast';
 import { aSnapshot } from '../support/records';
 import { hasReference, reference } from '../support/reference';
 import { weatherReply } from '../support/replies';
@@ -13,13 +18,17 @@ import { json, startLoopback, unreachable } from '../support/server';
 const HOME = { kind: 'point', lat: 61.4827, lon: 25.7316 };
 const AWAY = { kind: 'point', lat: 40, lon: -3 };
 
-let server, source, cache, forecaster;
+let server, source, file, cache, repository, forecaster;
+
+const settled = () => whenSettled(forecaster);
 
 beforeEach(async () => {
   server = await startLoopback();
   source = endpointSource(`${server.url}/forecast?latitude={lat}&longitude={lon}`, 2000);
-  cache = new SealedCache((await openVault()).cacheFile);
-  forecaster = new Forecaster(source, cache);
+  file = (await openVault()).cacheFile;
+  cache = new SealedCache(file);
+  repository = new WeatherRepository(source, cache);
+  forecaster = new Forecaster(repository);
 });
 afterEach(() => server.close());
 
@@ -38,6 +47,9 @@ afterEach(() => server.close());
       pressureHpa: given.pressure_msl[5],
       windMs: given.wind_speed_10m[5] / 3.6,
       waterTempC: null,
+      gustMs: given.wind_gusts_10m[5] / 3.6,
+      rainMm: given.precipitation[5],
+      weatherCode: given.weather_code[5],
     });
   });
 
@@ -73,6 +85,19 @@ const allNull = () => ({
   wind_direction_10m: null,
 });
 
+const everyValue = (value, more = {}) =>
+  json(
+    weatherReply(Date.now(), () => ({
+      ...Object.fromEntries(Object.keys(allNull()).map((name) => [name, value])),
+      ...more,
+    })),
+  );
+
+function withWind(column) {
+  const reply = weatherReply(Date.now());
+  return json({ ...reply, hourly: { ...reply.hourly, wind_speed_10m: column } });
+}
+
 test.each([
   ['no connection', unreachable, /offline/],
   ['a stall', () => {}, /did not answer/],
@@ -80,9 +105,25 @@ test.each([
   [
     'a 429',
     json({ error: true, reason: 'Daily limit' }, 429),
-    /too many requests \(429: Daily limit\)/,
+    /too many requests. Wait a while.*429, “Daily limit”/,
   ],
-  ['a 500', json('oops', 500), /fault \(500\)/],
+  ['a 500', json('oops', 500), /fault of its own.*Try again later/],
+  [
+    'a 401',
+    json({ error: true, reason: 'No key' }, 401),
+    /refused this app. Refreshing will not help/,
+  ],
+  ['zeros', everyValue(0), /made no sense/],
+  ['−999', everyValue(-999), /made no sense/],
+  ['zeros with no pressure', everyValue(0, { pressure_msl: null }), /made no sense/],
+  [
+    'pascals',
+    json(weatherReply(Date.now(), () => ({ pressure_msl: 101_500 }))),
+    /pressure_msl has only impossible/,
+  ],
+  ['a short column', withWind(Array(30).fill(3)), /30 values for 192 hours/],
+  ['an empty column', withWind([]), /0 values for 192 hours/],
+  ['a long column', withWind(Array(193).fill(3)), /193 values for 192 hours/],
   ['HTML', json('<html>Sign in to the Wi-Fi</html>'), /not JSON/],
   ['cut-off JSON', json(JSON.stringify(weatherReply(Date.now())).slice(0, 900)), /cut off/],
   ['an empty object', json({}), /no valid hourly/],
@@ -99,14 +140,62 @@ test.each([
   await cache.put(kept);
   server.answer = answer;
   await forecaster.show(HOME);
-  await forecaster.refresh();
-  expect(forecaster.get()).toMatchObject({
-    snapshot: kept,
-    refreshing: false,
-    problem: expect.stringMatching(cause),
-  });
-  expect(await cache.find(HOME, Date.now())).toEqual(kept);
+  await settled();
+  expect(forecaster.get().snapshot).toEqual(kept);
+  expect(problemText(forecaster.get().problem)).toMatch(cause);
+  expect(await new SealedCache(file).find(HOME, Date.now())).toEqual(kept);
+
+  // Neither time nor coming back into view asks again.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  await jest.advanceTimersByTimeAsync(20 * MINUTE);
+  forecaster.view();
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  jest.useRealTimers();
+  await sleep(50);
+  await settled();
   expect(server.requests).toHaveLength(1);
+});
+
+test('a failure is tried again on return to the foreground, and ends when weather comes', async () => {
+  await forecaster.show(HOME);
+  await settled();
+  expect(forecaster.get().problem.kind).toBe('offline');
+  await forecaster.resume();
+  expect(server.requests).toHaveLength(2);
+
+  server.answer = json(weatherReply(Date.now()));
+  await repository.download(HOME, { passing: false });
+  await settled();
+  expect(forecaster.get()).toMatchObject({ snapshot: { id: '61.48,25.73' }, problem: null });
+});
+
+test('two that want one place share a request', async () => {
+  server.answer = json(weatherReply(Date.now()));
+  const points = [HOME, { lat: 61.481, lon: 25.729 }];
+  await Promise.all(points.map((point) => repository.download(point, { passing: false })));
+  expect(server.requests).toHaveLength(1);
+});
+
+test('saved weather is found for a past hour only if it has that hour, with no request', async () => {
+  const now = Date.now();
+  await cache.put(aSnapshot(now - 80 * HOUR));
+  const near = { lat: 61.5, lon: 25.73 };
+  expect(await repository.saved(near, now - 70 * HOUR)).toMatchObject({ id: '61.48,25.73' });
+  expect([await repository.saved(near, now - 200 * HOUR), await repository.saved(near)]).toEqual([
+    null,
+    null,
+  ]);
+  expect(server.requests).toEqual([]);
+});
+
+test('opening reads the index and one snapshot', async () => {
+  for (let i = 0; i < 20; i++)
+    await cache.put(aSnapshot(Date.now(), undefined, { lat: 61.48 + i / 100, lon: 25.73 }));
+  const read = jest.spyOn(file, 'read');
+  forecaster = new Forecaster(new WeatherRepository(source, new SealedCache(file)));
+  await forecaster.show({ ...HOME, kind: 'position' });
+  await settled();
+  expect([forecaster.get().snapshot.id, read.mock.calls.length]).toEqual(['61.48,25.73', 2]);
 });
 
 test('nulls stay unknown and empty hours become gaps', async () => {
@@ -132,7 +221,7 @@ test.each([
 ])('a snapshot %d minutes old leads to %d requests on opening', async (minutes, requests) => {
   await cache.put(aSnapshot(Date.now() - minutes * MINUTE));
   await forecaster.show(HOME);
-  await forecaster.refreshIfDue();
+  await settled();
   expect(server.requests).toHaveLength(requests);
 });
 
@@ -152,10 +241,10 @@ test('weather that cannot be stored is still shown', async () => {
   server.answer = json(weatherReply(Date.now()));
   fillDisk();
   await forecaster.show(HOME);
-  await forecaster.refresh();
+  await settled();
   expect(forecaster.get()).toMatchObject({
     snapshot: { id: '61.48,25.73' },
-    problem: expect.stringMatching(/storage is full/),
+    problem: { kind: 'unsaved', note: expect.stringMatching(/storage is full/) },
   });
 });
 
@@ -170,6 +259,28 @@ test('the cache keeps the 20 places used last', async () => {
   expect(
     await Promise.all([0, 1, 2, 20].map(async (lat) => !!(await cache.find({ lat, lon: 0 }, now)))),
   ).toEqual([true, false, true, true]);
+});
+
+test('room is made by the expired, then passing positions, and never by the one just stored', async () => {
+  const now = Date.now();
+  const put = (lat, passing = false, age = 0) =>
+    cache.put(aSnapshot(now - age * HOUR, undefined, { lat, lon: 0 }), passing);
+  for (let lat = 0; lat < 17; lat++) await put(lat);
+  await put(17, true);
+  await put(18, true);
+  await put(19, false, 80);
+  // Passing through a place that was asked for does not make it a passing one.
+  await put(5, true);
+
+  const dropped = [];
+  for (const [lat, passing] of [[20], [21], [22], [23, true], [24, true]]) {
+    await put(lat, passing);
+    const reopened = new SealedCache(file);
+    for (let old = 0; old <= lat; old++)
+      if (!dropped.includes(old) && !(await reopened.find({ lat: old, lon: 0 }, now)))
+        dropped.push(old);
+  }
+  expect(dropped).toEqual([19, 17, 18, 0, 23]);
 });
 
 test('with nothing usable here, the nearest usable snapshot within 25 km serves', async () => {
@@ -197,4 +308,13 @@ test('the stand-in gives 72 hours, or fewer, or fails, or times out', async () =
   jest.advanceTimersByTime(10_000);
   jest.useRealTimers();
   await expect(slow).rejects.toThrow(/10 seconds/);
+});
+
+test('the demo’s week has a storm on its second day, and calm days too', async () => {
+  const { hours, fetchedAt } = await sampleSource('week').fetch(52, 13);
+  const hazards = hazardsIn(hours);
+  expect(hours).toHaveLength(192);
+  expect(hazards.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['thunder', 'wind']));
+  for (const { start, end } of hazards)
+    expect([start > fetchedAt + 24 * HOUR, end < fetchedAt + 48 * HOUR]).toEqual([true, true]);
 });

@@ -12,10 +12,13 @@ import { borrowedM, isUsable, usableUntil, weatherCell, type WeatherSnapshot } f
 export const MOST_COMPARED = 10;
 export const FIRST_COMPARED = 5;
 
-/** What a comparison has for one place. `skipped` is for one that it stopped short of asking for. */
+/** What a comparison has for one place. */
 export type Gathered = {
   snapshot: WeatherSnapshot | null;
+  /** The snapshot is on disk. */
+  kept: boolean;
   problem: WeatherProblem | null;
+  /** The comparison stopped short of asking for it. */
   skipped: boolean;
 };
 
@@ -31,7 +34,7 @@ type Terms = Pick<AdviceInput, 'species' | 'manualWaterTempC' | 'now'> & {
   from: Point | null;
 };
 
-const NOTHING: Gathered = { snapshot: null, problem: null, skipped: true };
+const NOTHING: Gathered = { snapshot: null, kept: false, problem: null, skipped: true };
 
 /** Today and the six days after it. */
 export const dayChoices = (now: number): Choice<CalendarDate>[] =>
@@ -87,11 +90,8 @@ export function savedUntilText(
   now: number,
   formats: Formats,
 ): string | null {
-  const ends = rows.flatMap(({ spot, snapshot, problem }) =>
-    snapshot &&
-    isUsable(snapshot, now) &&
-    borrowedM(snapshot, spot) === null &&
-    problem?.kind !== 'unsaved'
+  const ends = rows.flatMap(({ spot, snapshot, kept }) =>
+    snapshot && isUsable(snapshot, now) && borrowedM(snapshot, spot) === null && kept
       ? usableUntil(snapshot)
       : [],
   );

@@ -34,9 +34,6 @@ export const isSharp = (change: PressureChange | null): boolean =>
 export const trendOf = (hpa: number): 'steady' | 'rising' | 'falling' =>
   Math.abs(hpa) < 1 ? 'steady' : hpa > 0 ? 'rising' : 'falling';
 
-export const signedHpa = (hpa: number): string =>
-  `${hpa > 0 ? '+' : hpa < 0 ? '−' : ''}${Math.abs(hpa).toFixed(1)}`;
-
 /** Words for the largest sharp change among the listed hours, or null when there is none. */
 export function sharpChangeWarning(
   snapshot: WeatherSnapshot,
