@@ -38,11 +38,13 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
   const addAt = ({ lat, lon }: Point): void =>
     navigation.navigate('SpotForm', { at: { lat: roundTo(lat, 6), lon: roundTo(lon, 6) } });
 
+  const marked = marking.last?.spot === selected ? marking.last : undefined;
   const card = selected && (
     <SpotCard
       key={selected.id}
       spot={selected}
-      marked={marking.last?.spot === selected ? marking.last : undefined}
+      marked={marked}
+      brief={marked && target !== null && target !== selected}
       onGoTo={() => destination.goTo(selected.id)}
       onLogCatch={() => navigation.navigate('CatchForm', { spotId: selected.id })}
       onOpen={() => navigation.navigate('SpotDetail', { id: selected.id })}
@@ -120,7 +122,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
         <Button
           testID="spot-here"
           kind="main"
-          icon="pin"
+          icon="location"
           label="Save my position"
           className="flex-1"
           busy={marking.busy}

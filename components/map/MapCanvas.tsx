@@ -7,6 +7,7 @@ import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import { hasMapProvider } from '@/services/mapProvider';
 import { valueOf } from '@/utils/errors';
+import { showsOutlines } from '@/utils/map/outlines';
 import { SPOT_ZOOM } from '@/utils/map/viewport';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -88,13 +89,20 @@ export function MapCanvas({
             <GridMap {...surface} />
           ))}
       </View>
-      <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-2">
+      {!provider && view && showsOutlines(view) && (
+        <View pointerEvents="none" className="absolute bottom-0 right-0 bg-white px-1">
+          <Text size="tiny" tone="slate" maxFontSizeMultiplier={1.2}>
+            Natural Earth · GeoNames (CC BY 4.0)
+          </Text>
+        </View>
+      )}
+      <View pointerEvents="box-none" className="absolute inset-0 gap-1 p-1.5">
         {top}
         <View
           pointerEvents="box-none"
-          className={`flex-1 flex-row justify-between gap-2 overflow-hidden pt-3 ${possible ? 'min-h-14' : ''}`}
+          className={`flex-1 flex-row justify-between gap-2 overflow-hidden ${possible ? 'min-h-16' : ''}`}
         >
-          <View pointerEvents="box-none" className="flex-1 items-start gap-1">
+          <View pointerEvents="box-none" className="mt-3.5 flex-1 items-start gap-1">
             <View pointerEvents="box-none" className="flex-row items-start gap-1.5">
               {possible && (
                 <Button
@@ -112,7 +120,10 @@ export function MapCanvas({
               </Text>
             )}
           </View>
-          <View pointerEvents="box-none" className="w-24 flex-wrap-reverse content-start gap-1.5">
+          <View
+            pointerEvents="box-none"
+            className="mt-3.5 w-24 flex-wrap-reverse content-start gap-1.5"
+          >
             <Button iconOnly repeats icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
             <Button iconOnly repeats icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
             <Button

@@ -21,7 +21,7 @@ export function useFollow(map: MapView, target: Point | null, cardHeight: number
       ownZoom.current = Infinity;
       return map.follow(viewAbove(cardHeight, fix, view.zoom));
     }
-    ownZoom.current = zoomToSee(target, fix, size);
+    ownZoom.current = zoomToSee(target, fix, { ...size, height: size.height - cardHeight });
     map.follow(viewAbove(cardHeight, fix, ownZoom.current));
   });
 

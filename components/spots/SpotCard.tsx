@@ -7,7 +7,7 @@ import { catchName, sizeText } from '@/utils/catches/words';
 import { spotSummary } from '@/utils/spots/list';
 import type { Spot } from '@/utils/spots/spot';
 import { counted } from '@/utils/text';
-import { distanceText } from '@/utils/units';
+import { distanceText, type Units } from '@/utils/units';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text, Title } from '../Text';
@@ -19,6 +19,8 @@ type Props = {
   spot: Spot;
   /** Given for a spot that has just been saved from a fix. */
   marked?: { accuracyM: number | null };
+  /** Leaves out all that can wait, to leave more of the map. */
+  brief?: boolean;
   onGoTo: () => void;
   onLogCatch: () => void;
   onOpen: () => void;
@@ -28,6 +30,11 @@ type Props = {
 
 const larger = (a: Catch, b: Catch): Catch =>
   ((b.lengthCm ?? 0) - (a.lengthCm ?? 0) || (b.weightKg ?? 0) - (a.weightKg ?? 0)) > 0 ? b : a;
+
+const accuracyText = (metres: number | null, units: Units): string =>
+  metres === null
+    ? 'Saved with unknown accuracy'
+    : `Saved with an accuracy of ±${distanceText(metres, units)}`;
 
 function CatchTally({ spotId }: { spotId: string }): ReactElement {
   const { items, loaded } = useCatches();
@@ -45,7 +52,7 @@ function CatchTally({ spotId }: { spotId: string }): ReactElement {
 }
 
 /** It scrolls only where the map is too short for it. */
-export function SpotCard({ spot, marked, ...on }: Props): ReactElement {
+export function SpotCard({ spot, marked, brief, ...on }: Props): ReactElement {
   const { units } = usePreferences();
   const summary = spotSummary(spot, units);
   return (
@@ -54,17 +61,11 @@ export function SpotCard({ spot, marked, ...on }: Props): ReactElement {
         <View className="flex-row gap-2">
           <View className="flex-1">
             <Title numberOfLines={1}>{spot.name}</Title>
-            {marked ? (
-              <Text testID="spot-card-accuracy" size="small" strong>
-                {marked.accuracyM === null
-                  ? 'Saved. The fix’s accuracy is unknown'
-                  : `Saved with an accuracy of ±${distanceText(marked.accuracyM, units)}`}
-              </Text>
-            ) : (
+            <Text size="small" strong={!!marked} numberOfLines={2}>
+              {marked ? accuracyText(marked.accuracyM, units) : summary || 'No depth or bait noted'}
+            </Text>
+            {!brief && (
               <>
-                <Text size="small" numberOfLines={2}>
-                  {summary || 'No depth or bait noted'}
-                </Text>
                 <SpotCourse to={spot} />
                 <CatchTally spotId={spot.id} />
                 <SpotBite spot={spot} />

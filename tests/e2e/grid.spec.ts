@@ -92,6 +92,51 @@ test('a cluster zooms in, and spots at one point open a list', async ({ app }) =
   await expect(app.id('spot-card')).toContainText('Twin');
 });
 
+test('with touch, the chooser of a stack stays open, and a label selects its marker', async ({
+  app,
+  context,
+}) => {
+  await oneSpot(app);
+  await app.addSpot('Twin', '52.5231, 13.4172');
+  await app.addSpot('Old pier', '52.5262, 13.4061', { 'spot-depth': '3.5' });
+  await app.button('Close card').click();
+  const devtools = await context.newCDPSession(app.page);
+  await devtools.send('Emulation.setTouchEmulationEnabled', { enabled: true });
+  async function touch(target) {
+    await app.settled();
+    const touchPoints = [await app.middleOf(target)];
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  await touch(app.id('spot-marker').getByText('3.5 m'));
+  await expect(app.id('spot-card')).toContainText('Old pier');
+  await touch(app.button('2 spots'));
+  await expect(app.id('spot-stack')).toBeVisible();
+  await app.settled();
+  await touch(app.id('spot-choice').filter({ hasText: 'Twin' }));
+  await expect(app.id('spot-card')).toContainText('Twin');
+});
+
+test('offline, far zooms have outlines and towns, and a spot’s zoom is the plain grid', async ({
+  app,
+  context,
+}) => {
+  await oneSpot(app);
+  await context.setOffline(true);
+  await expect(app.id('map-outlines')).toHaveCount(0);
+  for (let level = 0; level < 8; level++) await app.button('Zoom out').click();
+  await expect(app.text('Hamburg')).toBeInViewport();
+  await expect(app.text(/Natural Earth.*GeoNames/)).toBeVisible();
+  // Hamburg is 3.42° west of the spot, which at this zoom is 156 points.
+  const dot = app.text('Hamburg').locator('xpath=preceding-sibling::*');
+  await expect
+    .poll(async () => (await marker(app)).x - (await app.middleOf(dot)).x)
+    .toBeCloseTo(156, -1);
+  await app.button('Show all spots').click();
+  await expect(app.id('map-outlines')).toHaveCount(0);
+});
+
 test('the card never hides its own marker', async ({ app }) => {
   const start = await oneSpot(app);
   await app.drag(start, 0, 660 - start.y);

@@ -1,19 +1,22 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { degreeLines } from '@/utils/map/graticule';
 import { stretchNear } from '@/utils/map/guidance';
+import { showsOutlines } from '@/utils/map/outlines';
+import type { Viewport } from '@/utils/map/viewport';
 import { palette } from '../../theme';
 import { drawnArea, type SurfaceProps } from '../surface';
 import { DegreeLine } from './DegreeLine';
 import { GridAccuracy, GridLine, GridPin, GridPosition } from './GridMarks';
 import { Layer } from './layers';
+import { Outlines } from './Outlines';
 import { useCamera } from './useCamera';
 import { useWheel } from './useWheel';
 
 const SURFACE = { flex: 1, overflow: 'hidden', backgroundColor: palette.shallows } as const;
 
-/** The map that needs no network: degree lines, markers and the position. */
+/** The map that needs no network: degree lines, markers, the position, and outlines from afar. */
 export function GridMap(props: SurfaceProps): ReactElement {
   const { view, size, pins, fix, fixIsPresent, target, onTap } = props;
   const { frame, drag, gesture, zoomAt } = useCamera(props);
@@ -28,10 +31,17 @@ export function GridMap(props: SurfaceProps): ReactElement {
   const activate = (id: string): void =>
     latest.current.onTap(latest.current.pins.find((pin) => pin.id === id) ?? null);
 
+  // The markers come first, and the outlines when there is time.
+  const outlined = useDeferredValue<Viewport | null>(view, null);
   const { meridians, parallels } = degreeLines(view, drawnArea(size));
   return (
     <GestureDetector gesture={gesture}>
       <View ref={surface} testID="map-grid" collapsable={false} style={SURFACE}>
+        {outlined && showsOutlines(outlined) && (
+          <Layer drag={drag} along="both">
+            <Outlines frame={frame} view={outlined} size={size} />
+          </Layer>
+        )}
         <Layer drag={drag} along="x">
           {meridians.map((line) => (
             <DegreeLine key={line.label} meridian frame={frame} length={size.height} {...line} />
