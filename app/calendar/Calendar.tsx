@@ -52,7 +52,7 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
             <Text size="small" strong>
               {placeName}.
             </Text>{' '}
-            More fish, better moon.
+            The fish rate each day’s moon.
           </Text>
         ) : (
           <Notice text="The ratings and times need a place.">

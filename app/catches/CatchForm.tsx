@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { PhotoField } from '@/components/catches/PhotoField';
 import { SizeFields } from '@/components/catches/SizeFields';
 import { SpeciesField } from '@/components/catches/SpeciesField';
-import { useConditions } from '@/components/catches/useConditions';
+import { useSaveCatch } from '@/components/catches/useSaveCatch';
 import { useSpotHere } from '@/components/catches/useSpotHere';
 import { BaitField } from '@/components/form/BaitField';
 import { DateField, TextField } from '@/components/form/fields';
@@ -43,7 +43,7 @@ function Form({ navigation, route, stored }: Props): ReactElement {
       notes: null,
     };
   });
-  const conditionsFor = useConditions(stored);
+  const saveCatch = useSaveCatch(stored);
   const [copyingPhoto, setCopyingPhoto] = useState(false);
   const byRuler = stored?.measuredWithRuler ?? rulerCm !== undefined;
   useEffect(() => (recovered ? () => catchDrafts.forget() : undefined), [recovered, catchDrafts]);
@@ -52,12 +52,8 @@ function Form({ navigation, route, stored }: Props): ReactElement {
     text: catchText(start, units),
     typed: recovered ? catchDrafts.recovered?.text : undefined,
     read: (text) => readCatch(text, start, units, Date.now()),
-    async save(fields) {
-      const conditions = await conditionsFor(fields);
-      const measuredWithRuler = byRuler && fields.lengthCm === start.lengthCm;
-      const all = { ...fields, conditions, measuredWithRuler };
-      return id ? catches.update(id, all) : catches.add(all);
-    },
+    save: (fields) =>
+      saveCatch({ ...fields, measuredWithRuler: byRuler && fields.lengthCm === start.lengthCm }),
     leave: () =>
       rulerCm === undefined ? navigation.goBack() : navigation.popTo('Tabs', { screen: 'Stats' }),
   });

@@ -6,8 +6,8 @@ import { calendarDays } from '@/utils/astronomy';
 import { periodsText } from '@/utils/plans/day';
 import type { Plan } from '@/utils/plans/plan';
 import { ClockNote } from '../ClockNote';
+import { Fact } from '../Fact';
 import { ListRow } from '../ListRow';
-import { Text } from '../Text';
 
 /** A plan, with the feeding periods at its own spot. */
 export function DayPlan({ plan, onPress }: { plan: Plan; onPress: () => void }): ReactElement {
@@ -23,9 +23,9 @@ export function DayPlan({ plan, onPress }: { plan: Plan; onPress: () => void }):
         onPress={onPress}
       />
       {day && (
-        <View testID="plan-periods" className="px-1">
-          <Text size="small">Major there: {periodsText(day, 'major', formats, ', ')}</Text>
-          <Text size="small">Minor there: {periodsText(day, 'minor', formats, ', ')}</Text>
+        <View testID="plan-periods" className="gap-1">
+          <Fact label="Major there" value={periodsText(day, 'major', formats)} />
+          <Fact label="Minor there" value={periodsText(day, 'minor', formats)} />
           <ClockNote place={spot} />
         </View>
       )}

@@ -8,6 +8,7 @@ import type { Plan } from '@/utils/plans/plan';
 import { dayText, skyClockText, type CalendarDate } from '@/utils/time';
 import { Button } from '../Button';
 import { ClockNote } from '../ClockNote';
+import { DayWindow } from '../dashboard/DayWindow';
 import { Fact } from '../Fact';
 import { Fishes } from '../Icon';
 import { MoonIcon } from '../MoonIcon';
@@ -54,9 +55,10 @@ export function DaySheet({ place, placeName, date, plans, onPlan, onClose }: Pro
             {placeName}
           </Heading>
           <ClockNote place={place} />
+          <DayWindow place={place} date={date} />
           <Fact
             testID="day-rating"
-            label="Rating"
+            label="Moon rating"
             value={`${day.rating} of 4`}
             icon={<Fishes count={day.rating} />}
           />

@@ -28,16 +28,8 @@ export function DaySky({ place, day }: { place: Point; day: CalendarDay }): Reac
   const events = eventTexts(day, place, formats);
   return (
     <>
-      <Fact
-        testID="day-majors"
-        label="Major periods"
-        value={periodsText(day, 'major', formats, '\n')}
-      />
-      <Fact
-        testID="day-minors"
-        label="Minor periods"
-        value={periodsText(day, 'minor', formats, '\n')}
-      />
+      <Fact testID="day-majors" label="Major periods" value={periodsText(day, 'major', formats)} />
+      <Fact testID="day-minors" label="Minor periods" value={periodsText(day, 'minor', formats)} />
       {GROUPS.map(([group, label]) => (
         <Text key={group} testID={`day-${group}`} size="small">
           <Text size="small" strong>

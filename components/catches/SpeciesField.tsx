@@ -10,7 +10,7 @@ import { SelectField, TextField } from '../form/fields';
 type Props = { control: Control<CatchText>; first: string };
 
 export function SpeciesField({ control, first }: Props): ReactElement {
-  const choices = [...useSpeciesChoices(), { value: OTHER, label: 'Other…' }];
+  const choices = [...useSpeciesChoices(), { value: OTHER, label: 'Other' }];
   const species = useWatch({ control, name: 'species' });
   // Registered even while hidden, since a form looks for its first error in that order.
   useController({ control, name: 'otherName' });

@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { weatherReply } from '../support/replies';
+import { json } from '../support/server';
 import { expect, test } from './app';
 
 test('check 7: ten weeks ahead, a new-moon day lists its periods and rates at least 2, offline', async ({
@@ -40,6 +42,41 @@ test('a plan is added, moved, shown at its spot, and deleted', async ({ app }) =
   await app.tap('plan-delete');
   await app.tap('confirm-yes');
   await expect(app.text('None yet')).toBeVisible();
+});
+
+test.describe('in Warsaw', () => {
+  test.use({
+    timezoneId: 'Europe/Warsaw',
+    geolocation: { latitude: 52.23, longitude: 21.01 },
+    viewport: { width: 375, height: 667 },
+  });
+
+  test('a day opens on its plan with that spot’s periods, then names its own place', async ({
+    app,
+  }) => {
+    app.server.answer = json(weatherReply(Date.parse('2027-03-08T10:00Z')));
+    await app.start('2027-03-08T10:00Z');
+    await app.addSpot('Taupō', '-38.79, 175.9');
+    await app.tap('tab-calendar');
+    await app.tap('day-2027-03-09');
+    await expect(app.id('day-place')).toContainText('My position');
+    await expect(app.id('day-majors')).toContainText(/Mon 23:0\d–01:0\d/);
+    await expect(app.id('day-window')).toContainText(/\d\d:\d\d–\d\d:\d\d/);
+    await expect(app.id('day-predator')).toContainText('Pike');
+    await expect(app.id('day-whitefish')).toContainText('Roach');
+    await expect(app.id('clock-note')).toHaveCount(0);
+
+    await app.tap('plan-add');
+    await app.fill({ 'plan-note': 'Trout', 'plan-date': '2072-03-09' });
+    await app.id('plan-spot').selectOption({ index: 1 });
+    await app.tap('plan-save');
+    await expect(app.id('plan-date-error')).toContainText('2072 is over two years ahead');
+    await app.fill({ 'plan-date': '2027-03-09' });
+    await app.tap('plan-save');
+    await expect(app.id('plan-row')).toBeInViewport({ ratio: 1 });
+    await expect(app.id('plan-periods')).toContainText(/Major there00:\d\d–02:\d\d/);
+    await expect(app.id('plan-periods')).toContainText('this device’s clock (Europe/Warsaw)');
+  });
 });
 
 for (const { kind, lat, lon, zone, date, expect: events } of JSON.parse(

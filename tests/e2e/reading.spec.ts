@@ -10,7 +10,11 @@ test('check 12: offline, camping and perch lead to the ceviche, with numbered st
   await app.page.getByRole('radio', { name: 'Camping' }).click();
   await app.id('recipe-species').selectOption('perch');
   await expect(app.id('recipe-row')).toHaveText([/soup/, /ceviche/, /Crisp/]);
-  await app.id('recipe-row').filter({ hasText: 'ceviche' }).click();
+  const ceviche = app.id('recipe-row').filter({ hasText: 'ceviche' });
+  await expect(ceviche).toContainText(/Freeze for 7 days.*children.*pregnancy/);
+  await ceviche.click();
+  await expect(app.id('recipe-caution')).toBeInViewport();
+  await expect(app.id('recipe-caution')).toContainText(/7 days.*often run warmer.*pregnant/);
   await expect(app.id('recipe-step')).toHaveText([
     /^1\.At home/,
     /^2\./,
@@ -37,6 +41,6 @@ test('guides filter by water and season, and the saying changes', async ({ app }
   await app.id('guide-water').selectOption('pond');
   await app.id('guide-season').selectOption('summer');
   await app.tap('guide-row');
-  await expect(app.id('guide-body')).toContainText(/With a float.*Spinning/s);
+  await expect(app.id('guide-body')).toContainText(/Pond · Summer.*With a float.*Spinning/s);
   await expect(app.id('guide-body')).not.toContainText(/\*\*|##/);
 });

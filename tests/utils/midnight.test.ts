@@ -74,9 +74,7 @@ describe.each([
 test('in Warsaw on 9 March 2027, the major that began the evening before says so', () => {
   setZone('Europe/Warsaw');
   const [day] = calendarDays({ lat: 52.23, lon: 21.01 }, ['2027-03-09']);
-  expect(periodsText(day, 'major', METRIC, '|')).toMatch(
-    /^Mon 23:0\d–01:0\d\|\d\d:\d\d–\d\d:\d\d$/,
-  );
+  expect(periodsText(day, 'major', METRIC)).toMatch(/^Mon 23:0\d–01:0\d\n\d\d:\d\d–\d\d:\d\d$/);
   const { start, end } = daySpan('2027-03-28');
   expect(end - start).toBe(23 * HOUR);
 });

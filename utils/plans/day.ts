@@ -23,9 +23,8 @@ export const periodsText = (
   day: CalendarDay,
   kind: FeedingPeriod['kind'],
   formats: Formats,
-  separator: string,
 ): string =>
-  day[`${kind}s`].map((period) => daySpanText(period, day.start, formats)).join(separator) || NONE;
+  day[`${kind}s`].map((period) => daySpanText(period, day.start, formats)).join('\n') || NONE;
 
 /** When each event happens, or in words why it does not. */
 export function eventTexts(

@@ -1,0 +1,43 @@
+import { usePreferences } from '@/context/usePreferences';
+import { useServices } from '@/context/useServices';
+import type { Catch } from '@/utils/catches/catch';
+import type { Conditions } from '@/utils/catches/conditions';
+import { conditionsOf } from '@/utils/catches/recordConditions';
+import type { CatchFields } from '@/utils/forms/catch';
+
+type Entered = CatchFields & Pick<Catch, 'measuredWithRuler'>;
+
+/** Saves a new catch, or changes `before`, with the conditions that the device already knows. */
+export function useSaveCatch(before: Catch | null): (fields: Entered) => Promise<void> {
+  const { catches, spots, locator, weather, weatherRepository } = useServices();
+  const { manualWaterTempC } = usePreferences();
+
+  async function conditionsFor(fields: CatchFields): Promise<Conditions | null> {
+    await spots.load();
+    return conditionsOf(fields, before, {
+      spot: spots.find(fields.spotId ?? '') ?? null,
+      fix: locator.get().fix,
+      manualWaterTempC,
+      // The demo's weather is made up, and a catch would outlast the demo.
+      savedWeather: async (place) =>
+        weather.sample ? null : weatherRepository.saved(place, fields.caughtAt),
+    });
+  }
+
+  /** A catch can be logged faster than a cold receiver finds the position, and must not wait. */
+  async function completeAfterFix(added: Catch): Promise<void> {
+    await locator.locate({ ask: false });
+    const conditions = await conditionsFor(added);
+    if (conditions && catches.find(added.id)?.updatedAt === added.updatedAt)
+      await catches.update(added.id, { conditions });
+  }
+
+  return async (fields) => {
+    const { locating } = locator.get();
+    const all = { ...fields, conditions: await conditionsFor(fields) };
+    if (before) return catches.update(before.id, all);
+    const added = await catches.add(all);
+    if (locating && !added.conditions && !added.spotId)
+      completeAfterFix(added).catch(() => undefined);
+  };
+}
