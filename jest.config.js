@@ -3,12 +3,15 @@ const fakes = require('./tests/device/modules.json');
 const UNCOMPILED =
   '(jest-)?react-native|@react-native|@?expo|@react-navigation|@shopify|@noble|nativewind|supercluster|kdbush|suncalc|txml|entities|@exodus';
 
-const project = (displayName, platform, folders) => ({
+const project = (displayName, platform, folders, moreFakes) => ({
   displayName,
   testMatch: folders.map((folder) => `<rootDir>/tests/${folder}/**/*.test.ts?(x)`),
   moduleNameMapper: {
     ...Object.fromEntries(
-      Object.entries(fakes).map(([name, file]) => [`^${name}$`, `<rootDir>/tests/device/${file}`]),
+      Object.entries({ ...fakes, ...moreFakes }).map(([name, file]) => [
+        `^${name}$`,
+        `<rootDir>/tests/device/${file}`,
+      ]),
     ),
     '\\.css$': '<rootDir>/tests/support/empty.ts',
     '^@/(.*)$': '<rootDir>/$1',
@@ -36,7 +39,7 @@ process.env.TZ = 'UTC';
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    project('logic', 'ios', ['utils', 'services', 'project']),
+    project('logic', 'ios', ['utils', 'services', 'project'], { 'react-native': 'reactNative.ts' }),
     phone('ios'),
     phone('android'),
   ],

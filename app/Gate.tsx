@@ -12,11 +12,14 @@ import LaunchFailure from './LaunchFailure';
 import MainNavigator from './MainNavigator';
 import OnboardingNavigator from './onboarding/OnboardingNavigator';
 import Upgrade from './Upgrade';
+import Restore from './Restore';
+import { View } from 'react-native';
+import { Covered } from '@/components/Covered';
 
 /** A browser keeps page titles in its history, so a spot's name must never become one. */
 const TITLE = { formatter: () => 'Fishing Assistant' };
 
-export default function Gate(): ReactElement | null {
+function Screens(): ReactElement | null {
   const { services, upgrade, failure } = useStore(useCoreServices().startup);
   const { locked } = useLockState();
   const { onboarded } = usePreferences();
@@ -36,5 +39,22 @@ export default function Gate(): ReactElement | null {
         </NavigationContainer>
       </TargetSpecies>
     </ServicesContext>
+  );
+}
+
+/** A restore can begin on any of them, and covers it. Each file that is chosen starts afresh. */
+export default function Gate(): ReactElement {
+  const { chosen } = useStore(useCoreServices().chosenBackup);
+  return (
+    <>
+      <Covered covered={chosen !== null}>
+        <Screens />
+      </Covered>
+      {chosen && (
+        <View className="absolute inset-0 bg-lagoon">
+          <Restore key={chosen.number} {...chosen} />
+        </View>
+      )}
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { useCoreServices } from '@/context/useCoreServices';
 import { useTask } from '@/context/useTask';
 import type { StartupFailure } from '@/services/startup';
 import { counted } from '@/utils/text';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 
 export default function LaunchFailure({ text, hopeless, attempts }: StartupFailure): ReactElement {
   const { startup } = useCoreServices();
@@ -30,6 +31,7 @@ export default function LaunchFailure({ text, hopeless, attempts }: StartupFailu
           busy={task.busy}
           onPress={() => task.run(() => startup.open())}
         />
+        {hopeless && <RestoreButton />}
       </Empty>
       {hopeless && (
         <View className="pt-8">

@@ -5,6 +5,7 @@ import { useLockState } from '@/context/useLockState';
 import { Button } from './Button';
 import { Empty } from './Empty';
 import { Notice } from './Notice';
+import { Covered } from './Covered';
 
 /** Hides its children while the app is locked or away. They stay mounted, so a form keeps its text. */
 export function LockCover({ children }: { children: ReactNode }): ReactElement {
@@ -17,13 +18,7 @@ export function LockCover({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <View className="flex-1">
-      <View
-        collapsable={false}
-        aria-hidden={covered}
-        style={{ flex: 1, opacity: covered ? 0 : 1, pointerEvents: covered ? 'none' : 'auto' }}
-      >
-        {children}
-      </View>
+      <Covered covered={covered}>{children}</Covered>
       {covered && (
         <View testID="lock-cover" className="absolute inset-0 justify-center bg-lagoon p-4">
           {locked && (

@@ -1,4 +1,4 @@
-import type { Settings } from '@/services/preferences';
+import type { Settings } from '@/utils/settings';
 import { useCoreServices } from './useCoreServices';
 import { useStore } from './useStore';
 

@@ -4,6 +4,7 @@ import { Locale } from './locale/locale';
 import { Lock } from './lock/lock';
 import { Preferences } from './preferences';
 import { Startup } from './startup';
+import { ChosenBackup } from './backup/chosenBackup';
 
 /** The services that work before the data is unlocked. */
 export type CoreServices = {
@@ -12,13 +13,21 @@ export type CoreServices = {
   preferences: Preferences;
   lock: Lock;
   startup: Startup;
+  chosenBackup: ChosenBackup;
 };
 
 export function createCoreServices(): CoreServices {
   const locale = new Locale();
   const preferences = new Preferences(locale.get().region);
   const lock = new Lock(preferences);
-  return { clock: new Clock(), locale, preferences, lock, startup: new Startup(preferences, lock) };
+  return {
+    clock: new Clock(),
+    locale,
+    preferences,
+    lock,
+    startup: new Startup(preferences, lock),
+    chosenBackup: new ChosenBackup(),
+  };
 }
 
 /** Opens the data and follows the device, until the returned function is called. */

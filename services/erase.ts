@@ -3,7 +3,10 @@ import { errorText, UserError } from '@/utils/errors';
 import { sweepTemporary } from './files/temporary';
 import type { Preferences } from './preferences';
 import { destroyKey } from './storage/keystore';
-import { destroyVaultFiles } from './storage/vault';
+import { destroyFiles } from './storage/vault';
+import { CACHE_NAME } from './storage/cacheFile';
+import { removeDatabase } from './storage/databaseFiles';
+import { forgetSlots, markSpare, SLOTS, type Slot } from './storage/slots';
 
 /** Set during an erase, so that an interrupted one finishes at the next start. */
 const FLAG = 'erasing';
@@ -18,13 +21,22 @@ export const noteErasing = (): Promise<void> =>
 /** The databases must be closed. Files go first, which makes room for the steps that write. */
 export async function eraseEverything(preferences: Preferences): Promise<void> {
   try {
-    await destroyVaultFiles();
+    await removeDatabase(CACHE_NAME);
+    for (const slot of SLOTS) await destroyFiles(slot);
     await noteErasing();
     sweepTemporary();
-    await destroyKey();
+    for (const { key } of SLOTS) await destroyKey(key);
+    await forgetSlots();
     await preferences.erase();
     await AsyncStorage.removeItem(FLAG);
   } catch (error) {
     throw new UserError(`An erase did not finish, and Retry will complete it. ${errorText(error)}`);
   }
+}
+
+/** Clears what a restore left in the slot that is not in use. */
+export async function clearSpare(spare: Slot): Promise<void> {
+  await destroyFiles(spare);
+  await destroyKey(spare.key);
+  await markSpare(false);
 }

@@ -12,6 +12,8 @@ import type { OpenOptions } from './storage/unlock';
 import { openVault, type Vault } from './storage/vault';
 import { Undo } from './undo';
 import { openForecast, type ForecastServices } from './weather/services';
+import { Backups } from './backup/backups';
+import { Preferences } from './preferences';
 
 /** The services that work on the angler's data, once it is unlocked. */
 export type Services = ForecastServices & {
@@ -22,6 +24,7 @@ export type Services = ForecastServices & {
   photos: Photos;
   catchDrafts: CatchDrafts;
   undo: Undo;
+  backups: Backups;
   /** Where the spot map was left. */
   lastMapView: { read: () => Viewport | undefined; keep: (view: Viewport) => void };
   /** The picked point and the like, for the notice that one was damaged. */
@@ -31,13 +34,15 @@ export type Services = ForecastServices & {
 };
 
 /** Resolves with the place and its cached weather ready, having read nothing else. */
-export async function servicesOf(vault: Vault): Promise<Services> {
+export async function servicesOf(vault: Vault, preferences: Preferences): Promise<Services> {
   const { privateValues } = vault;
   const photos = new Photos(vault);
   const catchDrafts = new CatchDrafts(privateValues, photos);
   const [spots, catches] = [new Spots(vault), new Catches(vault, photos)];
   const undo = new Undo();
+  const backups = new Backups(vault, photos, preferences);
 
+  await backups.applyRestoredSettings().catch(() => undefined);
   await catchDrafts.recover();
   try {
     sweepTemporary();
@@ -56,6 +61,7 @@ export async function servicesOf(vault: Vault): Promise<Services> {
     photos,
     catchDrafts,
     undo,
+    backups,
     lastMapView: {
       read: () => privateValues.read('mapView'),
       keep: (view) => privateValues.note('mapView', view),
@@ -74,9 +80,12 @@ export async function servicesOf(vault: Vault): Promise<Services> {
   };
 }
 
-export async function openServices(options?: OpenOptions): Promise<Services> {
+export async function openServices(
+  preferences = new Preferences(null),
+  options?: Partial<OpenOptions>,
+): Promise<Services> {
   const vault = await openVault(options);
-  return servicesOf(vault).catch(async (error: unknown) => {
+  return servicesOf(vault, preferences).catch(async (error: unknown) => {
     await vault.close();
     throw error;
   });

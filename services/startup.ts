@@ -1,11 +1,18 @@
 import { errorText } from '@/utils/errors';
 import type { Progress } from '@/utils/progress';
-import { eraseEverything, noteErasing, wasErasing } from './erase';
+import { clearSpare, eraseEverything, noteErasing, wasErasing } from './erase';
 import type { Lock } from './lock/lock';
 import type { Preferences } from './preferences';
 import { openServices, type Services } from './services';
 import { Unreadable } from './storage/failures';
 import { Store } from './store';
+import { activate, markSpare, readSlots } from './storage/slots';
+import { openVault } from './storage/vault';
+import { Backups } from './backup/backups';
+import type { Backup } from './backup/readBackup';
+import type { Control } from './control';
+import { Photos } from './photos/photos';
+import type { Counts } from '@/utils/backup/contents';
 
 export type StartupFailure = {
   text: string;
@@ -27,6 +34,8 @@ const OPENING: StartupState = { services: null, upgrade: null, failure: null };
 /** Takes the app from nothing to open: settings, then the lock, and only then the key and the data. */
 export class Startup extends Store<StartupState> {
   private erasing = false;
+  /** From then on the lock covers the app by itself, and a retry need not ask again. */
+  private unlocked = false;
 
   constructor(
     private readonly preferences: Preferences,
@@ -41,14 +50,17 @@ export class Startup extends Store<StartupState> {
       if (this.erasing || (await wasErasing())) await eraseEverything(this.preferences);
       this.erasing = false;
       await this.preferences.load();
-      await this.lock.requireUnlock();
-      const { onboarded } = this.preferences.get();
-      const services = await openServices({
-        expectData: onboarded,
+      if (!this.unlocked) await this.lock.requireUnlock();
+      this.unlocked = true;
+      const { slot, spare, spareInUse } = await readSlots();
+      const services = await openServices(this.preferences, {
+        slot,
+        expectData: this.preferences.get().onboarded,
         onProgress: (upgrade) => this.set({ upgrade }),
       });
+      if (spareInUse) await clearSpare(spare).catch(() => undefined);
       this.set({ ...OPENING, services });
-      if (onboarded) services.resume();
+      if (this.preferences.get().onboarded) services.resume();
     } catch (error) {
       const attempts = (this.get().failure?.attempts ?? 0) + 1;
       const failure = { text: errorText(error), hopeless: error instanceof Unreadable, attempts };
@@ -56,8 +68,33 @@ export class Startup extends Store<StartupState> {
     }
   }
 
+  /** Merges a backup into the data, or replaces data that did not open. */
+  async restore(backup: Backup, control: Control): Promise<Counts> {
+    const { services } = this.get();
+    if (!services) return this.restoreBeside(backup, control);
+    const counts = await services.backups.restore(backup, control);
+    await services.backups.applyRestoredSettings().catch(() => undefined);
+    services.resume();
+    return counts;
+  }
+
+  /** The unreadable data and its key stay as they are until the restored data has opened. */
+  private async restoreBeside(backup: Backup, control: Control): Promise<Counts> {
+    const { spare } = await readSlots();
+    await clearSpare(spare);
+    await markSpare(true);
+    const vault = await openVault({ slot: spare });
+    const counts = await new Backups(vault, new Photos(vault), this.preferences)
+      .restore(backup, control)
+      .finally(vault.close);
+    await activate(spare);
+    await this.open();
+    return counts;
+  }
+
   async erase(): Promise<void> {
     this.erasing = true;
+    this.unlocked = false;
     await noteErasing();
     const { services } = this.get();
     this.set(OPENING);

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useCoreServices } from '@/context/useCoreServices';
 import { useTask } from '@/context/useTask';
 import type { OnboardingRoutes } from '../routes';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 
 export default function Welcome({
   navigation,
@@ -45,8 +46,8 @@ export default function Welcome({
             your spots.
           </Text>
           <Text size="small" tone="slate">
-            The weather service gets it rounded to about a kilometre. Spots and catches never leave
-            this device.
+            The weather service gets it rounded to about a kilometre. Spots and catches stay on this
+            device, unless you save an encrypted backup.
           </Text>
         </Card>
       )}
@@ -65,6 +66,7 @@ export default function Welcome({
         />
       )}
       <Notice alarm text={task.problem} />
+      <RestoreButton />
     </Screen>
   );
 }

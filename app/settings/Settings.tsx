@@ -11,11 +11,12 @@ import { Text } from '@/components/Text';
 import { useCoreServices } from '@/context/useCoreServices';
 import { usePreferences } from '@/context/usePreferences';
 import { useTask } from '@/context/useTask';
-import type { Settings as Choices } from '@/services/preferences';
+import type { Settings as Choices } from '@/utils/settings';
 import { choicesOf } from '@/utils/choices';
 import { SPECIES_CHOICES } from '@/utils/content/species';
 import { measureText } from '@/utils/units';
 import type { ScreenProps } from '../routes';
+import { BackupRows } from '@/components/backup/BackupRows';
 
 export default function Settings({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { preferences } = useCoreServices();
@@ -61,17 +62,21 @@ export default function Settings({ navigation }: ScreenProps<'Settings'>): React
           onPress={() => navigation.navigate('Water')}
         />
       </Group>
+      <Group title="Backup">
+        <BackupRows onBackUp={() => navigation.navigate('Backup')} />
+      </Group>
       <Group title="Security">
         <LockRow />
       </Group>
       <Group title="What leaves this device">
         <Text size="small">
-          The weather endpoint gets the forecast’s coordinates, rounded to two decimals: about a
-          kilometre.
+          The weather endpoint gets the coordinates of the forecast’s place, and of spots that you
+          compare, rounded to two decimals: about a kilometre.
         </Text>
         <Text size="small">The map provider sees the area you view, unless you use the grid.</Text>
         <Text size="small">
-          Nothing else. Spots, catches and plans are encrypted here, and do not move to a new phone.
+          Nothing else. Spots, catches, photos and plans are encrypted here, and leave only in an
+          encrypted backup that you save.
         </Text>
       </Group>
       <EraseButton />

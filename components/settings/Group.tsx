@@ -16,22 +16,23 @@ export function Group({ title, children }: { title: string; children: ReactNode 
 export function LinkRow({
   label,
   value,
-  onPress,
+  ...tappable
 }: {
   label: string;
-  value: string;
+  value?: string;
+  testID?: string;
   onPress: () => void;
 }): ReactElement {
   return (
     <Tappable
       role="button"
-      onPress={onPress}
+      {...tappable}
       className="min-h-11 flex-row items-center gap-2 active:opacity-60"
     >
       <Text strong className="flex-1">
         {label}
       </Text>
-      <Text size="small" tone="slate">
+      <Text size="small" tone="slate" className="max-w-[60%] text-right">
         {value}
       </Text>
       <Icon name="chevron-forward" size={18} />

@@ -67,6 +67,11 @@ export class Lock extends Store<LockState> {
     }
   }
 
+  /** With the lock on, rejects unless the device's lock passes. */
+  async confirm(reason: string): Promise<void> {
+    if (this.preferences.get().lockEnabled) await this.challenge(reason);
+  }
+
   /** Rejects, changing nothing, unless the device's lock passes. */
   async turn(on: boolean): Promise<void> {
     const asked = await this.challenge(`Turn app lock ${on ? 'on' : 'off'}`);

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { UserError } from '@/utils/errors';
 import type { Vault } from '../storage/vault';
 import { toPlainJpeg, type Original } from './picker';
+import type { OnProgress } from '@/utils/progress';
 
 /** The photos of catches. They are readable only in memory. */
 export class Photos {
@@ -13,15 +14,22 @@ export class Photos {
   /** Stores a photo from the picker, and gives its id. */
   async add(original: Original): Promise<string> {
     const id = randomUUID();
-    await this.putMany([id], () => toPlainJpeg(original));
+    await this.putMany([[id, () => toPlainJpeg(original)]]);
     return id;
   }
 
   /** Stores all of them, reading one at a time, or none. */
-  async putMany(ids: string[], jpegOf: (id: string) => Promise<Uint8Array>): Promise<void> {
+  async putMany(
+    photos: [id: string, jpeg: () => Promise<Uint8Array>][],
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    const ids = photos.map(([id]) => id);
     this.spare(ids);
     try {
-      for (const id of ids) await this.vault.photoFiles.write(id, await jpegOf(id));
+      for (const [done, [id, jpeg]] of photos.entries()) {
+        onProgress?.({ done, total: photos.length });
+        await this.vault.photoFiles.write(id, await jpeg());
+      }
     } catch (error) {
       await this.release(...ids);
       throw error;

@@ -37,7 +37,7 @@ export class LinkedRecords<T extends Linked, New> extends Records<T> {
   update(id: string, changes: Partial<T>): Promise<void> {
     const { vault, collection } = this;
     return vault.commit([collection, vault.spots], () =>
-      updating(collection, id, withLiveSpot(vault, changes)),
+      updating(collection, id, withLiveSpot(vault, changes), this.schema),
     );
   }
 

@@ -3,6 +3,7 @@ import type { Collection, Listing } from '../storage/collection';
 import type { Edit } from '../storage/commit';
 import type { Stored } from '../storage/pages';
 import type { Readable } from '../store';
+import * as v from 'valibot';
 
 export type { Listing };
 
@@ -32,11 +33,14 @@ export function updating<T extends Stored & { updatedAt: number }>(
   collection: Collection<T>,
   id: string,
   changes: Partial<T>,
+  schema: v.GenericSchema<unknown, T>,
 ): Edit[] {
   const old = collection.find(id);
   if (!old) throw new UserError('It has been deleted in the meantime.');
   const record = { ...old, ...changes };
   if (JSON.stringify(record) === JSON.stringify(old)) return [];
+  // Only checked, since the schema's output would drop any field that it does not know.
+  v.assert(schema, record);
   // An edit is later than the one before it, even if the clock has been set back.
   const updatedAt = Math.max(Date.now(), old.updatedAt + 1);
   return [collection.edit({ put: [{ ...record, updatedAt }] })];

@@ -29,7 +29,9 @@ export class Spots extends Records<Spot> {
   }
 
   update(id: string, changes: Partial<NewSpot>): Promise<void> {
-    return this.vault.commit([this.collection], () => updating<Spot>(this.collection, id, changes));
+    return this.vault.commit([this.collection], () =>
+      updating<Spot>(this.collection, id, changes, SpotSchema),
+    );
   }
 
   /** How many catches and plans would lose their spot. */

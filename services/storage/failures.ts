@@ -5,7 +5,7 @@ export class Unreadable extends UserError {}
 
 export class KeyUnreadable extends Unreadable {
   message =
-    'Your data is here, but the key that opens it could not be read. This can pass after a restart of the phone. A key never moves to a new phone. Nothing has been changed.';
+    'Your data is here, but the key that opens it could not be read. This can pass after a restart of the phone. A key never moves to a new phone, so restore a backup there. Nothing has been changed.';
 }
 
 export class DataMissing extends Unreadable {

@@ -4,25 +4,24 @@ import { createStore, del, get, set } from 'idb-keyval';
 
 type Wrapped = { wrapper: CryptoKey; iv: Uint8Array<ArrayBuffer>; key: ArrayBuffer };
 
-const NAME = 'vault-key';
 const keys = createStore('keystore', 'keys');
 
-export async function readKey(): Promise<Uint8Array | null> {
-  const stored = await get<Wrapped>(NAME, keys);
+export async function readKey(name: string): Promise<Uint8Array | null> {
+  const stored = await get<Wrapped>(name, keys);
   if (!stored) return null;
   return new Uint8Array(
     await crypto.subtle.decrypt({ name: 'AES-GCM', iv: stored.iv }, stored.wrapper, stored.key),
   );
 }
 
-export async function storeKey(plain: Uint8Array): Promise<void> {
+export async function storeKey(name: string, plain: Uint8Array): Promise<void> {
   const wrapper = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, [
     'encrypt',
     'decrypt',
   ]);
   const iv = crypto.getRandomValues(new Uint8Array(12));
   const key = await crypto.subtle.encrypt({ name: 'AES-GCM', iv }, wrapper, new Uint8Array(plain));
-  await set(NAME, { wrapper, iv, key } satisfies Wrapped, keys);
+  await set(name, { wrapper, iv, key } satisfies Wrapped, keys);
 }
 
-export const destroyKey = (): Promise<void> => del(NAME, keys);
+export const destroyKey = (name: string): Promise<void> => del(name, keys);

@@ -1,32 +1,44 @@
-import { openFolder } from '../files/folder';
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
+import { openFolder, type Folder } from '../files/folder';
 import type { Cipher } from './cipher';
-
-export const PHOTO_FOLDER = 'sealed-photos';
-/** Where storage format 1 kept them, unencrypted. */
-export const OLD_PHOTO_FOLDER = 'photos';
+import type { Slot } from './slots';
 
 const label = (id: string): string => `photo/${id}`;
 
-/** JPEG photos, each sealed whole in a file named by its id. One that is missing or damaged is null. */
+/** An id may have come from a backup, so it is never a path itself. */
+const fileName = (id: string): string => toHex(new TextEncoder().encode(id));
+
+/** JPEG photos, each sealed whole in a file of its own. One that is missing or damaged is null. */
 export class PhotoFiles {
-  private readonly folder = openFolder(PHOTO_FOLDER);
+  private readonly folder: Folder;
 
-  readonly list = this.folder.list;
-  readonly remove = this.folder.remove;
+  constructor(
+    private readonly cipher: Cipher,
+    slot: Slot,
+  ) {
+    this.folder = openFolder(slot.photoFolders[0]);
+  }
 
-  constructor(private readonly cipher: Cipher) {}
+  async list(): Promise<string[]> {
+    const names = (await this.folder.list()).filter((name) => /^([\da-f]{2})+$/.test(name));
+    return names.map((name) => String.fromCharCode(...fromHex(name)));
+  }
 
   async write(id: string, jpeg: Uint8Array): Promise<void> {
-    await this.folder.write(id, await this.cipher.aes.sealBytes(label(id), jpeg));
+    await this.folder.write(fileName(id), await this.cipher.aes.sealBytes(label(id), jpeg));
   }
 
   async read(id: string): Promise<Uint8Array | null> {
-    const sealed = await this.folder.read(id);
+    const sealed = await this.folder.read(fileName(id));
     return sealed && this.cipher.aes.openBytes(label(id), sealed).catch(() => null);
   }
 
   async readBase64(id: string): Promise<string | null> {
-    const sealed = await this.folder.read(id);
+    const sealed = await this.folder.read(fileName(id));
     return sealed && this.cipher.aes.openToBase64(label(id), sealed).catch(() => null);
+  }
+
+  remove(id: string): Promise<void> {
+    return this.folder.remove(fileName(id));
   }
 }

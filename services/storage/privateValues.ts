@@ -2,6 +2,8 @@ import type { CatchDraft } from '@/utils/forms/catch';
 import type { Fix, Point } from '@/utils/geography';
 import type { Viewport } from '@/utils/map/viewport';
 import type { Bookmark, Collection } from './collection';
+import type { Settings } from '@/utils/settings';
+import type { Edit } from './commit';
 
 /** What the user asked the forecast to follow. */
 export type PlaceChoice = { kind: 'position' } | { kind: 'point' } | ({ kind: 'spot' } & Bookmark);
@@ -13,9 +15,15 @@ type Values = {
   lastFix: Fix | null;
   mapView: Viewport;
   catchDraft: CatchDraft | null;
+  recoveryCode: string;
+  lastBackupAt: number;
+  /** When the reminder to back up was last dismissed. */
+  backupReminderAt: number;
+  /** A restore's settings, until they have been stored as settings. */
+  restoredSettings: Partial<Settings> | null;
 };
 
-export type ValueRow = { id: string; value: unknown };
+export type ValueRow = { id: string; value: unknown; updatedAt?: number };
 
 export class PrivateValues {
   constructor(readonly rows: Collection<ValueRow>) {}
@@ -25,7 +33,23 @@ export class PrivateValues {
   }
 
   write<Name extends keyof Values>(name: Name, value: Values[Name]): Promise<void> {
-    return this.rows.save({ id: name, value });
+    return this.rows.save({ id: name, value, updatedAt: Date.now() });
+  }
+
+  /** When a value was written: 0 if that is not known, and −1 if it never was. */
+  updatedAt(name: keyof Values): number {
+    const row = this.rows.find(name);
+    return row ? (row.updatedAt ?? 0) : -1;
+  }
+
+  /** A change of several values, ready for `commit`. */
+  edit(values: Partial<Values>, times: Partial<Record<keyof Values, number>> = {}): Edit {
+    const put = Object.entries(values).map(([id, value]) => ({
+      id,
+      value,
+      updatedAt: times[id as keyof Values] ?? Date.now(),
+    }));
+    return this.rows.edit({ put });
   }
 
   /** For what the app notes by itself. If the write fails, the next launch has an older value. */

@@ -9,9 +9,11 @@ import { DataDamaged, DataMissing, KeyUnreadable, NewerFormat } from './failures
 import { readKey, storeKey } from './keystore';
 import { MIGRATIONS } from './migrations';
 import { FORMAT, NEW_HEADER, PageTable, TABLES, type Header } from './pageTable';
-import { OLD_PHOTO_FOLDER, PHOTO_FOLDER, PhotoFiles } from './photoFiles';
+import { PhotoFiles } from './photoFiles';
+import type { Slot } from './slots';
 
 export type OpenOptions = {
+  slot: Slot;
   /** The app has been used, so an empty database is a loss, and not a new install. */
   expectData?: boolean;
   /** Told only while an older format is being upgraded. */
@@ -21,23 +23,22 @@ export type OpenOptions = {
 /** Null if there is no key, and undefined if the keystore would not say. */
 export type StoredKey = Uint8Array | null | undefined;
 
-export const readStoredKey = (): Promise<StoredKey> => readKey().catch(() => undefined);
+export const readStoredKey = ({ key }: Slot): Promise<StoredKey> =>
+  readKey(key).catch(() => undefined);
 
 /** An iPhone keeps the key when the app is removed, so a new install may find one. It is used. */
 async function createEmpty(
   sql: SQLiteDatabase,
   stored: StoredKey,
-  expectData?: boolean,
+  { slot, expectData }: OpenOptions,
 ): Promise<Cipher> {
   if ((await sql.getAllAsync('SELECT 1 FROM sqlite_master')).length > 0) throw new DataDamaged();
-  const photos = await Promise.all(
-    [PHOTO_FOLDER, OLD_PHOTO_FOLDER].map((name) => openFolder(name).list()),
-  );
+  const photos = await Promise.all(slot.photoFolders.map((name) => openFolder(name).list()));
   if (expectData || photos.flat().length > 0) throw new DataMissing();
   if (stored === undefined) throw new KeyUnreadable();
 
   const key = stored ?? (await getRandomBytesAsync(32));
-  if (!stored) await storeKey(key);
+  if (!stored) await storeKey(slot.key, key);
   const cipher = await Cipher.of(key);
   await inTransaction(sql, async () => {
     for (const name of Object.values(TABLES))
@@ -66,8 +67,9 @@ export async function checkKey(sql: SQLiteDatabase, cipher: Cipher): Promise<voi
 export async function unlock(
   sql: SQLiteDatabase,
   storedKey: Promise<StoredKey>,
-  { expectData, onProgress = () => undefined }: OpenOptions,
+  options: OpenOptions,
 ): Promise<Cipher> {
+  const { slot, onProgress = () => undefined } = options;
   const [{ user_version: format }] = await sql.getAllAsync<{ user_version: number }>(
     'PRAGMA user_version',
   );
@@ -81,11 +83,18 @@ export async function unlock(
   if (cipher && oneBitOut && (await anyHeader(sql, cipher))?.format === FORMAT) return cipher;
 
   if (format > FORMAT) throw new NewerFormat();
-  if (format <= 0) return createEmpty(sql, key, expectData);
+  if (format <= 0) return createEmpty(sql, key, options);
   if (!cipher) throw new KeyUnreadable();
 
   const cacheFile = new CacheFile(cipher);
-  const tools = { sql, key, cipher, cacheFile, photoFiles: new PhotoFiles(cipher), onProgress };
+  const tools = {
+    sql,
+    key,
+    cipher,
+    cacheFile,
+    photoFiles: new PhotoFiles(cipher, slot),
+    onProgress,
+  };
   try {
     for (let from = format; from < FORMAT; from++) await MIGRATIONS[from](tools);
   } finally {

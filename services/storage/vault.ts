@@ -3,7 +3,7 @@ import type { Plan } from '@/utils/plans/plan';
 import type { OnProgress } from '@/utils/progress';
 import type { Spot } from '@/utils/spots/spot';
 import { openFolder } from '../files/folder';
-import { CACHE_NAME, CacheFile } from './cacheFile';
+import { CacheFile } from './cacheFile';
 import type { Cipher } from './cipher';
 import { Collection } from './collection';
 import { commit, type Edit } from './commit';
@@ -12,11 +12,10 @@ import { removeDatabase } from './databaseFiles';
 import { DataDamaged } from './failures';
 import type { Stored } from './pages';
 import { PageTable, TABLES } from './pageTable';
-import { OLD_PHOTO_FOLDER, PHOTO_FOLDER, PhotoFiles } from './photoFiles';
+import { PhotoFiles } from './photoFiles';
 import { PrivateValues, type ValueRow } from './privateValues';
 import { checkKey, readStoredKey, unlock, type OpenOptions } from './unlock';
-
-const DATABASE_NAME = 'fishing.db';
+import { SLOTS, type Slot } from './slots';
 
 /** Everything that is stored encrypted. Views reach it only through the services. */
 export type Vault = {
@@ -39,7 +38,7 @@ export type Vault = {
   close: () => Promise<void>;
 };
 
-async function vaultOf(database: Database, cipher: Cipher): Promise<Vault> {
+async function vaultOf(database: Database, cipher: Cipher, slot: Slot): Promise<Vault> {
   const table = <T extends Stored>(name: keyof typeof TABLES): PageTable<T> =>
     new PageTable(cipher, TABLES[name]);
   const values = new Collection<ValueRow>(database, table('values'), { recordsPerPage: 1 });
@@ -58,7 +57,7 @@ async function vaultOf(database: Database, cipher: Cipher): Promise<Vault> {
   return {
     ...collections,
     privateValues: new PrivateValues(values),
-    photoFiles: new PhotoFiles(cipher),
+    photoFiles: new PhotoFiles(cipher, slot),
     cacheFile,
     commit: (...edits) => commit(database, ...edits),
     async close() {
@@ -69,21 +68,25 @@ async function vaultOf(database: Database, cipher: Cipher): Promise<Vault> {
   };
 }
 
-export async function openVault(options: OpenOptions = {}): Promise<Vault> {
+export async function openVault({
+  slot = SLOTS[0],
+  ...options
+}: Partial<OpenOptions> = {}): Promise<Vault> {
   // The keystore and the database are both slow to wake, so they do it side by side.
-  const key = readStoredKey();
+  const key = readStoredKey(slot);
   let database: Database | undefined;
   try {
-    database = await Database.open(DATABASE_NAME);
-    return await vaultOf(database, await database.run((sql) => unlock(sql, key, options)));
+    database = await Database.open(slot.database);
+    const cipher = await database.run((sql) => unlock(sql, key, { ...options, slot }));
+    return await vaultOf(database, cipher, slot);
   } catch (error) {
     await database?.close();
     throw isDamage(error) ? new DataDamaged() : error;
   }
 }
 
-/** Deleting needs no room, and makes some. The vault must be closed. */
-export async function destroyVaultFiles(): Promise<void> {
-  for (const name of [CACHE_NAME, DATABASE_NAME]) await removeDatabase(name);
-  for (const name of [PHOTO_FOLDER, OLD_PHOTO_FOLDER]) await openFolder(name).clear();
+/** Deleting needs no room, and makes some. The slot's vault must be closed. */
+export async function destroyFiles({ database, photoFolders }: Slot): Promise<void> {
+  await removeDatabase(database);
+  for (const name of photoFolders) await openFolder(name).clear();
 }

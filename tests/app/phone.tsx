@@ -1,20 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Share } from 'react-native';
 import App from '@/app/App';
 import { DOUBLE_TAP_MS } from '@/components/TapShield';
 import { openVault } from '@/services/storage/vault';
+import { share } from '../device/shareSheet';
 
 const listeners = new Set();
 
 beforeEach(async () => {
-  await AsyncStorage.clear();
   delete process.env.EXPO_PUBLIC_WEATHER_URL;
   delete process.env.EXPO_PUBLIC_WEATHER_SAMPLE;
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'],
   });
+  jest.spyOn(Share, 'share').mockImplementation(share);
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };

@@ -10,7 +10,7 @@ import { launch, navigationOf, pass, quit, start, stored, tap, tapButton, type }
 const photos = () =>
   filesOnDevice()
     .filter((file) => /photos|cache\//.test(file))
-    .map((file) => basename(file));
+    .map((file) => Buffer.from(basename(file), 'hex').toString());
 
 async function newCatch() {
   await launch();

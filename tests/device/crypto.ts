@@ -1,11 +1,22 @@
 // expo-crypto, on Node's own cipher and randomness. It refuses whatever Android's or iOS's does.
-import { createCipheriv, createDecipheriv, randomBytes, randomFillSync } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  randomBytes,
+  randomFillSync,
+} from 'node:crypto';
 
 export { randomUUID } from 'node:crypto';
 
 export const getRandomValues = (array) => randomFillSync(array);
 
 export const getRandomBytesAsync = async (count) => new Uint8Array(randomBytes(count));
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+
+export const digest = async (algorithm, bytes) =>
+  new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
 
 const [IV, TAG] = [12, 16];
 

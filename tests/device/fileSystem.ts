@@ -72,6 +72,15 @@ export class File extends Entry {
     const bytes = readFileSync(this.path);
     return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   }
+  async copy(directory) {
+    const bytes = readFileSync(this.path);
+    writeFileSync(
+      join(directory.path, this.name),
+      device.folderFull ? bytes.subarray(0, 9) : bytes,
+      { flag: 'wx' },
+    );
+    if (device.folderFull) throw new Error('write failed: ENOSPC (No space left on device)');
+  }
   create() {
     writeFileSync(this.path, '', { flag: 'wx' });
   }
@@ -87,6 +96,10 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!device.chosenFolder) throw new Error('The file picker was cancelled by the user');
+    return new Directory(device.chosenFolder);
+  }
   create({ idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error('The directory already exists');
     mkdirSync(this.path, { recursive: true });

@@ -10,6 +10,9 @@ const fresh = () => ({
   /** The same for each file that is written or deleted. */
   beforeFile: null,
   diskFull: false,
+  /** Where the user puts a file that the app hands over. With none, they back out. */
+  chosenFolder: null,
+  folderFull: false,
   keystore: { reads: 0, failures: 0, deleteFails: false },
   location: {
     enabled: true,

@@ -40,6 +40,12 @@ export class App {
     for (const [testID, text] of Object.entries(fields)) await this.id(testID).fill(text);
   }
 
+  /** Taps a control that opens the file chooser, and picks a file there. */
+  async choose(testID: string, name: string, buffer: Buffer) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(testID)]);
+    await chooser.setFiles({ name, buffer, mimeType: name.endsWith('.png') ? 'image/png' : '' });
+  }
+
   async addSpot(name: string, position?: string, more: Record<string, string> = {}) {
     await this.tap('tab-map');
     await this.tap('spot-add');
@@ -74,6 +80,16 @@ export class App {
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 
+  /** The page's timers stand still between the two taps, so a busy machine cannot part them. */
+  async doubleTap(first: { x: number; y: number }, second = first) {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5000);
+    await this.page.touchscreen.tap(first.x, first.y);
+    await this.page.getByTestId('tap-shield').first().waitFor({ state: 'attached' });
+    await this.page.clock.runFor(150);
+    await this.page.touchscreen.tap(second.x, second.y);
+    await this.page.clock.resume();
+  }
+
   async drag(from: { x: number; y: number }, dx: number, dy: number) {
     await this.settled();
     await this.page.mouse.move(from.x, from.y);
@@ -91,18 +107,25 @@ export class App {
   }
 }
 
-export const test = base.extend<{ app: App }>({
-  async app({ page }, provide) {
-    const server = await startLoopback(sirv('.build/web'));
-    const faults: string[] = [];
-    page.on('pageerror', (error) => faults.push(error.message));
-    page.context().on('request', (request) => {
-      if (!/^(blob|data):/.test(request.url()) && !request.url().startsWith(server.url))
-        faults.push(`A request left the app: ${request.url()}`);
-    });
-    await provide(new App(page, server));
-    await server.close();
-    expect(faults).toEqual([]);
+async function install(page: Page, provide: (app: App) => Promise<void>) {
+  const server = await startLoopback(sirv('.build/web'));
+  const faults: string[] = [];
+  page.on('pageerror', (error) => faults.push(error.message));
+  page.context().on('request', (request) => {
+    if (!/^(blob|data):/.test(request.url()) && !request.url().startsWith(server.url))
+      faults.push(`A request left the app: ${request.url()}`);
+  });
+  await provide(new App(page, server));
+  await server.close();
+  expect(faults).toEqual([]);
+}
+
+export const test = base.extend<{ app: App; secondInstall: App }>({
+  app: ({ page }, provide) => install(page, provide),
+  async secondInstall({ browser }, provide) {
+    const context = await browser.newContext();
+    await install(await context.newPage(), provide);
+    await context.close();
   },
 });
 

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { weatherReply } from '../support/replies';
 import { json } from '../support/server';
-import { expect, test } from './app';
+import { App, expect, test } from './app';
+import { look } from './look';
+import { PHONE, SMALL_PHONE } from '../support/browser';
 
 test('the browser’s storage holds no name, note or coordinate, and erase empties it', async ({
   app,
@@ -59,15 +61,11 @@ test('a photo is stored without its metadata, and an abandoned one is removed', 
     });
   async function choosePhoto() {
     await app.tap('catch-add');
-    const [chooser] = await Promise.all([
-      app.page.waitForEvent('filechooser'),
-      app.tap('catch-gallery'),
+    const photo = Buffer.concat([
+      readFileSync('assets/images/icon.png'),
+      Buffer.from('GPSLatitude'),
     ]);
-    await chooser.setFiles({
-      name: 'pike.png',
-      mimeType: 'image/png',
-      buffer: Buffer.concat([readFileSync('assets/images/icon.png'), Buffer.from('GPSLatitude')]),
-    });
+    await app.choose('catch-gallery', 'pike.png', photo);
     await expect(app.id('catch-photo')).toBeVisible();
   }
   await app.start();
@@ -87,3 +85,81 @@ test('a photo is stored without its metadata, and an abandoned one is removed', 
     1024,
   );
 });
+
+test('a file that is no picture gets a message in plain words', async ({ app }) => {
+  await app.start();
+  await app.tap('tab-stats');
+  await app.tap('catch-add');
+  await app.choose('catch-gallery', 'pike.png', Buffer.from('not a picture'));
+  await expect(app.id('catch-photo-error')).toContainText('could not be read as a photo');
+});
+
+test('the weather’s address stays out of the browser’s cache', async ({ app }) => {
+  app.server.answer = (response) => {
+    response.setHeader('cache-control', 'max-age=3600');
+    json(weatherReply(Date.now()))(response);
+  };
+  await app.start();
+  const isCached = (url) =>
+    app.page.evaluate(
+      (address) =>
+        fetch(address, { cache: 'only-if-cached', mode: 'same-origin', credentials: 'omit' }).then(
+          ({ ok }) => ok,
+          () => false,
+        ),
+      url,
+    );
+  await expect.poll(() => app.server.requests.length).toBe(1);
+  await app.page.evaluate(() =>
+    fetch('/forecast?other', { credentials: 'omit' }).then((reply) => reply.text()),
+  );
+  expect([await isCached('/forecast?other'), await isCached(app.server.requests[0].url)]).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('a second tab says why it cannot open, offers no Erase, and opens once the first is closed', async ({
+  app,
+  context,
+}) => {
+  await app.start();
+  const second = new App(await context.newPage(), app.server);
+  await second.page.goto(app.server.url);
+  await expect(second.id('launch-failure')).toContainText('open in another tab');
+  await expect(second.id('erase-all')).toHaveCount(0);
+  await second.button('Retry').click();
+  await expect(second.id('retry-failed')).toBeVisible();
+  await app.page.close();
+  await second.button('Retry').click();
+  await expect(second.id('bite-index')).toBeVisible();
+});
+
+for (const viewport of [PHONE, SMALL_PHONE]) {
+  test.describe(`with touch, at ${viewport.width}×${viewport.height}`, () => {
+    test.use({ viewport, hasTouch: true });
+
+    test('with the key gone, a second tap after Erase confirms nothing, wherever it lands', async ({
+      app,
+    }) => {
+      await app.start();
+      await app.page.evaluate(() => void indexedDB.deleteDatabase('keystore'));
+      await app.page.reload();
+      await expect(app.id('launch-failure')).toContainText('key');
+      await look(app, 'launch-failure');
+      await app.id('erase-all').scrollIntoViewIfNeeded();
+      const erase = await app.middleOf(app.id('erase-all'));
+      await app.id('erase-all').tap();
+      const yes = await app.middleOf(app.id('confirm-yes'));
+      await app.id('confirm-no').tap();
+
+      for (const second of [erase, yes]) {
+        await app.settled();
+        await app.doubleTap(erase, second);
+        await app.settled();
+        await app.id('confirm-no').tap();
+      }
+      await expect(app.id('launch-failure')).toBeVisible();
+    });
+  });
+}

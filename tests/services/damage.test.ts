@@ -131,7 +131,10 @@ function reachable(table, rows) {
 
 test('1,000 bit flips lose nothing silently, and hide nothing that SQLite can reach', async () => {
   await fill(160);
-  const [sound, cipher] = [readFileSync(databasePath()), await Cipher.of(await readKey())];
+  const [sound, cipher] = [
+    readFileSync(databasePath()),
+    await Cipher.of(await readKey('vault-key')),
+  ];
   const pagesOf = (table) =>
     Promise.all(
       rawSql(`SELECT * FROM ${table} WHERE id > 0`).map(async (row) => ({

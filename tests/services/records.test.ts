@@ -5,15 +5,18 @@ import { takePhoto } from '../device/camera';
 import { fillDisk, rawSql } from '../device/sqlite';
 import { aCatch, aPlan, aSpot } from '../support/records';
 import { contents, restarted } from '../support/vault';
+import { Preferences } from '@/services/preferences';
 
 let vault, services;
 
 async function restart() {
-  services = await servicesOf((vault = await restarted(vault)));
+  services = await servicesOf((vault = await restarted(vault)), new Preferences(null));
 }
 const addPhoto = () => services.photos.add(takePhoto().assets[0]);
 
-beforeEach(async () => (services = await servicesOf((vault = await openVault()))));
+beforeEach(
+  async () => (services = await servicesOf((vault = await openVault()), new Preferences(null))),
+);
 afterEach(async () => {
   await services.close();
   jest.useRealTimers();
@@ -42,7 +45,7 @@ test.each([
 ])('an edit of %s keeps a field that no form shows', async (kind, make) => {
   await vault[kind].save(make({ id: 'a', later: { kept: true } }));
   await restart();
-  await services[kind].update('a', { spotId: null, notes: 'Edited' });
+  await services[kind].update('a', { notes: 'Edited' });
   await restart();
   expect((await contents(vault))[kind]).toMatchObject([{ notes: 'Edited', later: { kept: true } }]);
 });

@@ -35,19 +35,19 @@ export function zeroPage(table, type, nth, name = 'fishing.db') {
  * Does some work, and copies the device before each statement and each change to a file, which is
  * what a kill at that moment would leave. Then `check` runs on each of the copies.
  */
-export async function afterEachKill(work, check, alsoKeep = () => undefined) {
+export async function afterEachKill(work, check) {
   const copies = [];
   device.beforeSql = device.beforeFile = () => {
     const folder = mkdtempSync(join(tmpdir(), 'fishing-'));
     cpSync(device.folder, folder, { recursive: true });
-    copies.push({ folder, kept: alsoKeep() });
+    copies.push(folder);
   };
   await work();
   device.beforeSql = device.beforeFile = null;
-  for (const { folder, kept } of copies) {
+  for (const folder of copies) {
     removeDevice();
     device.folder = folder;
-    await check(kept);
+    await check();
   }
   return copies.length;
 }
@@ -55,6 +55,7 @@ export async function afterEachKill(work, check, alsoKeep = () => undefined) {
 /** Puts files on the device, in place of all that it had. */
 export function install(files) {
   rmSync(device.folder, { recursive: true });
+  mkdirSync(device.folder);
   for (const [path, content] of Object.entries(files)) {
     mkdirSync(join(device.folder, path, '..'), { recursive: true });
     writeFileSync(join(device.folder, path), content);

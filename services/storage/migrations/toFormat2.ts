@@ -6,7 +6,7 @@ import { inTransaction } from '../database';
 import { KeyUnreadable } from '../failures';
 import { repack } from '../pages';
 import { PageTable, type TableName } from '../pageTable';
-import { OLD_PHOTO_FOLDER } from '../photoFiles';
+import { OLD_PHOTO_FOLDER } from '../slots';
 import type { MigrationTools } from '.';
 import { OLD_TABLES, openOldRow, readOldRows, type OldRecord, type OldTable } from './format1';
 

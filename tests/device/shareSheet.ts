@@ -1,0 +1,11 @@
+// React Native's Share on iOS, where the user chooses Save to Files.
+import { copyFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { device } from './state';
+
+export async function share({ url }) {
+  if (!device.chosenFolder) return { action: 'dismissedAction' };
+  if (device.folderFull) throw new Error('There isn’t enough space.');
+  copyFileSync(url.replace('file://', ''), join(device.chosenFolder, basename(url)));
+  return { action: 'sharedAction' };
+}

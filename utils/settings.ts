@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+import { SPECIES } from './content/species';
+
+export const SettingsSchema = v.object({
+  units: v.picklist(['metric', 'imperial']),
+  pxPerMm: v.nullable(v.pipe(v.number(), v.minValue(1), v.maxValue(30))),
+  /** The screen's short side, in points, when the ruler was calibrated. */
+  calibratedScreenPt: v.nullable(v.pipe(v.number(), v.minValue(1))),
+  defaultSpeciesId: v.picklist(SPECIES.map(({ id }) => id)),
+  /** Chosen on the dashboard. Null follows the default. */
+  targetSpeciesId: v.nullable(v.string()),
+  recentSpeciesIds: v.array(v.string()),
+  manualWaterTempC: v.nullable(v.number()),
+  /** Null for a value of unknown age. */
+  manualWaterSetAt: v.nullable(v.number()),
+  mapStyle: v.picklist(['standard', 'satellite', 'grid']),
+  lockEnabled: v.boolean(),
+  onboarded: v.boolean(),
+  /** When the user last changed each setting, so that a restore can tell which is later. */
+  editedAt: v.record(v.string(), v.number()),
+});
+
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  units: 'metric',
+  pxPerMm: null,
+  calibratedScreenPt: null,
+  defaultSpeciesId: 'pike',
+  targetSpeciesId: null,
+  recentSpeciesIds: [],
+  manualWaterTempC: null,
+  manualWaterSetAt: null,
+  mapStyle: 'standard',
+  lockEnabled: false,
+  onboarded: false,
+  editedAt: {},
+};
