@@ -27,3 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(60),
   };
 });
+
+// Hermes has no Buffer. Finding one, this library would take Expo's TextDecoder for Node's.
+const { Buffer } = globalThis;
+delete globalThis.Buffer;
+require('@exodus/bytes/encoding.js');
+globalThis.Buffer = Buffer;
