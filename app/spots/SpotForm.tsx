@@ -4,6 +4,7 @@ import { MeasureField, SelectField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useEntryForm } from '@/components/form/useEntryForm';
 import { PositionFields } from '@/components/spots/PositionFields';
+import { useHeldTouch } from '@/components/useHeldTouch';
 import { usePreferences } from '@/context/usePreferences';
 import { useServices } from '@/context/useServices';
 import { choicesOf } from '@/utils/choices';
@@ -29,6 +30,7 @@ export default function SpotForm({ navigation, route }: ScreenProps<'SpotForm'>)
       navigation.popTo('Tabs', { screen: 'Map', params: { show: { ids: id ? [id] : [] } } }),
   });
   const { control } = form;
+  useHeldTouch();
 
   return (
     <FormScreen entry={entry} saveLabel="Save spot" saveID="spot-save">

@@ -56,8 +56,8 @@ export function MySpots({ onOpen, header }: Props): ReactElement {
               {items.length > 0 && (
                 <Button
                   testID="spot-select"
-                  icon="checkbox-outline"
-                  label={ticked ? 'Done' : 'Select'}
+                  icon={ticked ? 'close' : 'checkbox-outline'}
+                  label={ticked ? 'Cancel' : 'Select'}
                   className="flex-1"
                   onPress={ticked ? stop : () => setTicked(new Set())}
                 />

@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { SIGNED_KEYBOARD } from '../Field';
 import { TextField } from '../form/fields';
 import { PointPicker } from '../map/PointPicker';
+import { Text } from '../Text';
 import { PositionReadout } from './PositionReadout';
 
 type Props = {
@@ -47,15 +48,19 @@ export function PositionFields({ form, exact, onExact }: Props): ReactElement {
     exact.lat === undefined || exact.lon === undefined ? null : { lat: exact.lat, lon: exact.lon };
   return (
     <>
-      {field('lat', 'Latitude')}
-      {field('lon', 'Longitude')}
-      <PositionReadout point={point} />
+      {/* Above the fields, where a message that appears on leaving one cannot push it away. */}
       <Button
         testID="spot-move"
         icon="move"
         label="Move on the map"
         onPress={() => setPicking(true)}
       />
+      {field('lat', 'Latitude')}
+      {field('lon', 'Longitude')}
+      <PositionReadout point={point} />
+      <Text size="small" tone="slate">
+        Either field takes a whole position or a map link.
+      </Text>
       {picking && (
         <PointPicker
           title="Move the spot"

@@ -24,9 +24,6 @@ export function PositionReadout({ point }: { point: Point | null }): ReactElemen
             {courseText(origin.point, point, units)} {origin.words ?? 'from you'}
           </Text>
         )}
-        <Text size="small" tone="slate">
-          Either field takes a whole position or a map link.
-        </Text>
       </View>
     </View>
   );

@@ -172,7 +172,7 @@ test.each([
   ['a spreadsheet', 'name,lat,lon\nReef,1,2', /not a GPX.*Export the waypoints as GPX/],
   ['a workbook', zipped({ 'xl/workbook.xml': '<a/>' }), /spreadsheet.*Export/],
   ['a photo', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16), /not a GPX/],
-  ['a .usr file', Uint8Array.of(4, 0, 0, 0, 10, 0), /\.usr/],
+  ['a .usr file', Uint8Array.of(4, 0, 0, 0, 10, 0), /Export the waypoints as GPX/],
   ['a web page', '<!DOCTYPE html><html><body><gpx></gpx></body></html>', /not a GPX/],
   ['tracks alone', gpx(TRACK, TRACK), /only 2 tracks/],
   ['no possible position', gpx(wpt('A', 6820415, 432876)), /none with a possible position/],

@@ -4,8 +4,7 @@ export const MOST_BYTES = 50 * 1024 * 1024;
 export const MOST_POINTS = 20_000;
 
 const AGAIN = 'Nothing was imported. Export or copy it again.';
-const EXPORT =
-  'Export the waypoints as GPX from your fish finder or map app, and choose that file.';
+const EXPORT = 'Export the waypoints as GPX from your fish finder or map app.';
 
 export const TOO_LARGE =
   'This file holds more than 50 MB. Export the waypoints alone, without tracks or pictures.';
@@ -15,7 +14,7 @@ export const CUT_OFF = `This file is cut off before its end. ${AGAIN}`;
 export const BAD_ARCHIVE = `This KMZ file is cut off, damaged or has a password. ${AGAIN}`;
 export const NO_KML =
   'This is a zip archive or a spreadsheet, not a KMZ file. Export the waypoints as GPX or KML, or unpack the archive, and choose that file.';
-export const OTHER_KIND = `This is not a GPX, KML or KMZ file. Spreadsheets, photos and a plotter’s own formats, such as .usr, cannot be read. ${EXPORT}`;
+export const OTHER_KIND = `This is not a GPX, KML or KMZ file. ${EXPORT}`;
 
 export function damagedAt(text: string, place: number): string {
   let line = 1;
