@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Point } from '@/utils/geography';
 import { HOUR } from '@/utils/time';
 import type { WeatherSnapshot } from '@/utils/weather/snapshot';
+import { useForecast } from './useForecast';
 import { useNow } from './useNow';
 import { useServices } from './useServices';
 import { useStore } from './useStore';
@@ -12,6 +13,7 @@ type Found = Point & { snapshot: WeatherSnapshot | null };
 export function useSavedWeather(point: Point | null): WeatherSnapshot | null {
   const { weatherRepository } = useServices();
   const { revision } = useStore(weatherRepository);
+  const { place, snapshot: shown } = useForecast();
   const hour = Math.floor(useNow() / HOUR);
   const [found, setFound] = useState<Found>();
   const { lat, lon } = point ?? {};
@@ -25,5 +27,7 @@ export function useSavedWeather(point: Point | null): WeatherSnapshot | null {
       wanted = false;
     };
   }, [weatherRepository, lat, lon, revision, hour]);
+  // The forecast's own place has what the dashboard shows, so that the two never disagree.
+  if (place && place.lat === lat && place.lon === lon) return shown;
   return found && found.lat === lat && found.lon === lon ? found.snapshot : null;
 }

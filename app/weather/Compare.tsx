@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Empty } from '@/components/Empty';
 import { Screen } from '@/components/Screen';
 import { Select } from '@/components/Select';
 import { SpotList } from '@/components/spots/SpotList';
@@ -10,6 +12,7 @@ import { useComparison } from '@/context/useComparison';
 import { useNow } from '@/context/useNow';
 import { useOrigin } from '@/context/useOrigin';
 import { useSortedSpots } from '@/context/useSortedSpots';
+import { useSpots } from '@/context/useSpots';
 import { NO_FILTER } from '@/utils/spots/list';
 import type { Spot } from '@/utils/spots/spot';
 import type { CalendarDate } from '@/utils/time';
@@ -18,6 +21,7 @@ import type { ScreenProps } from '../routes';
 
 export default function Compare({ navigation }: ScreenProps<'Compare'>): ReactElement {
   const comparison = useComparison();
+  const { loaded, damaged } = useSpots();
   const sorted = useSortedSpots(useOrigin().point, NO_FILTER);
   const days = dayChoices(useNow());
   const [chosenDate, setDate] = useState<CalendarDate>();
@@ -37,6 +41,24 @@ export default function Compare({ navigation }: ScreenProps<'Compare'>): ReactEl
   function toggle(spot: Spot): void {
     if (comparison.progress) return;
     tick(ticked.has(spot.id) ? spots.filter(({ id }) => id !== spot.id) : [...spots, spot]);
+  }
+
+  if (loaded && !damaged && sorted.length === 0) {
+    return (
+      <Screen>
+        <Empty
+          icon="podium-outline"
+          title="No spots to compare"
+          text="Save a few spots, and see here which will fish best on the day you go."
+        >
+          <Button
+            kind="main"
+            label="Open the map"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
+          />
+        </Empty>
+      </Screen>
+    );
   }
 
   const daySelect = (

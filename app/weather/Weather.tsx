@@ -19,7 +19,7 @@ import { skyOver } from '@/utils/astronomy';
 import { calendarDate, DAY, dayText, HOUR } from '@/utils/time';
 import { pressureChange, pressureDay, sharpChangeWarning } from '@/utils/weather/pressure';
 import { isExpired, listedHours } from '@/utils/weather/snapshot';
-import { dataAgeText, weatherNotice } from '@/utils/weather/status';
+import { dataAgeText, weatherHeadline, weatherNotice } from '@/utils/weather/status';
 
 const FIRST_ROWS = 10;
 
@@ -51,7 +51,11 @@ function PlaceWeather({ place }: { place: Place }): ReactElement {
         testID="pressure-banner"
         text={snapshot && sharpChangeWarning(snapshot, now, formats)}
       />
-      <Notice testID="weather-notice" text={weatherNotice(status, formats.units)} />
+      <Notice
+        testID="weather-notice"
+        text={weatherHeadline(status, formats.units)}
+        detail={weatherNotice(status, formats.units)}
+      />
       {hours.length > 0 && <ClockNote place={place} />}
       {hours.length > 0 && (
         <Card tight title="Pressure over 24 hours">

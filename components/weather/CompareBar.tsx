@@ -26,7 +26,7 @@ export function CompareBar({ spots, comparison, overLimit, onUntickAll }: Props)
   const sending = sample
     ? 'Nothing is sent: this is sample weather.'
     : source
-      ? 'Their coordinates, rounded to about a kilometre, will be sent to the weather service. Nothing else is.'
+      ? 'Their coordinates, rounded to about a kilometre, will be sent to the weather service.'
       : 'No weather endpoint is set in this build, so only saved weather is compared.';
 
   return (

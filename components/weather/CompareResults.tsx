@@ -6,14 +6,10 @@ import { useOrigin } from '@/context/useOrigin';
 import { usePreferences } from '@/context/usePreferences';
 import { useServices } from '@/context/useServices';
 import { useTarget } from '@/context/useTarget';
+import { thunderGapText } from '@/utils/bite/cautions';
 import type { Spot } from '@/utils/spots/spot';
 import { isForeignClock, type CalendarDate } from '@/utils/time';
-import {
-  rankSpots,
-  savedUntilText,
-  shortfallText,
-  type Gathered,
-} from '@/utils/weather/comparison';
+import { rankSpots, savedUntilText, shortfallOf, type Gathered } from '@/utils/weather/comparison';
 import { ClockNote } from '../ClockNote';
 import { Notice } from '../Notice';
 import { Heading, Text } from '../Text';
@@ -38,18 +34,24 @@ export function CompareResults({ spots, weather, date, onOpen }: Props): ReactEl
   const terms = { species, manualWaterTempC, now, date, from: origin.point };
   const rows = rankSpots(spots, weather, terms);
   const abroad = spots.find(({ lon }) => isForeignClock(lon, now));
-  const blindToThunder = rows.some(
-    ({ advice, snapshot }) => advice && snapshot?.hours.every((hour) => hour.weatherCode === null),
-  );
+  const shortfall = shortfallOf(rows);
+  const saved = sample
+    ? 'Sample weather, not a real forecast. It is not saved.'
+    : savedUntilText(rows, date, now, formats);
   const smallPrint = [
     'The figure is the mean index of the best three hours: a rule of thumb, not a promise.',
     origin.words && `Distances are ${origin.words}.`,
-    blindToThunder && 'Thunder is not covered by this forecast.',
+    rows.map(({ advice, snapshot }) => advice && thunderGapText(snapshot, now)).find(Boolean),
   ];
 
   return (
     <>
-      <Notice alarm testID="compare-problem" text={shortfallText(rows)} />
+      <Notice testID="compare-problem" text={shortfall?.line} detail={shortfall?.detail} />
+      {saved && (
+        <Text testID="compare-saved" size="small">
+          {saved}
+        </Text>
+      )}
       <Heading>Best window for {species.name}</Heading>
       {abroad && <ClockNote place={abroad} />}
       <View className="gap-2">
@@ -62,14 +64,6 @@ export function CompareResults({ spots, weather, date, onOpen }: Props): ReactEl
           />
         ))}
       </View>
-      <Notice
-        testID="compare-saved"
-        text={
-          sample
-            ? 'This is sample weather, not a real forecast, and it is not saved.'
-            : savedUntilText(rows, date, now, formats)
-        }
-      />
       <Text size="tiny">{smallPrint.filter(Boolean).join(' ')}</Text>
       <WeatherCredit shown={rows.some(({ advice }) => advice)} />
     </>

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useFormats } from '@/context/useFormats';
 import { useNow } from '@/context/useNow';
 import { useServices } from '@/context/useServices';
-import { hazardsText, windowText } from '@/utils/bite/adviceText';
+import { windowText } from '@/utils/bite/adviceText';
+import { hazardCautions } from '@/utils/bite/cautions';
 import { gradeOf } from '@/utils/bite/forecast';
 import { distanceText } from '@/utils/units';
 import type { ComparedSpot } from '@/utils/weather/comparison';
@@ -21,7 +22,7 @@ export function CompareRow({ row, best, onPress }: Props): ReactElement {
   const { sample } = useServices().weather;
   const now = useNow();
   const window = advice?.window;
-  const hazards = advice && hazardsText(advice.hazards);
+  const hazards = advice ? hazardCautions(advice.hazards, advice.span.start, formats) : [];
   const details = [
     distanceM !== null && distanceText(distanceM, formats.units),
     advice && weatherCaveat({ place: spot, snapshot, sample, now }, formats.units),
@@ -45,14 +46,14 @@ export function CompareRow({ row, best, onPress }: Props): ReactElement {
           {advice ? windowText(advice, formats) : 'No weather for this day'}
           {window?.afterDark && ', after dark'}
         </Text>
-        {!!hazards && (
-          <View className="flex-row items-center gap-1">
+        {hazards.map(({ line }) => (
+          <View key={line} className="flex-row items-center gap-1">
             <Icon name="warning" size={14} tone="alarm" />
             <Text size="small" strong tone="alarm" className="shrink">
-              {hazards}
+              {line}
             </Text>
           </View>
-        )}
+        ))}
         {details.length > 0 && (
           <Text size="small" tone="slate">
             {details.join(' · ')}

@@ -25,7 +25,7 @@ import { Text } from '../Text';
 import { rowTimeText } from './rowTimeText';
 import { SkyIcon } from './SkyIcon';
 
-const WIDTHS = [1.1, 1, 1.05, 1.15, 1.2, 0.7].map((flex) => ({ flex }));
+const WIDTHS = [1.25, 1.15, 1.7, 1.3, 0.85].map((flex) => ({ flex }));
 const CELL = { size: 'small', maxFontSizeMultiplier: 1.1, numberOfLines: 1 } as const;
 
 type Write = (value: number) => string;
@@ -40,13 +40,12 @@ export function HourHeadings({ formats }: { formats: Formats }): ReactElement {
   const headings = [
     'Time',
     `Air\n${unitSymbol('temperature', formats.units)}`,
-    `Press.\n${pressureSymbol(formats)}`,
-    `In 3 h\n${pressureSymbol(formats)}`,
+    `Pressure\n${pressureSymbol(formats)}`,
     `Wind\n${unitSymbol('wind', formats.units)}`,
     'Hum.\n%',
   ];
   return (
-    <View aria-hidden className="flex-row items-end px-1.5">
+    <View aria-hidden className="flex-row items-end px-2">
       {headings.map((heading, i) => (
         <Text
           key={heading}
@@ -97,27 +96,29 @@ export function HourRow({ hour, change, night, formats }: Props): ReactElement {
       accessible
       role="group"
       aria-label={spoken({ hour, change, formats })}
-      className={`min-h-9 flex-row items-center rounded-lg px-1.5 py-0.5 ${sharp ? 'bg-sand' : 'bg-white'}`}
+      className={`min-h-9 flex-row items-center rounded-lg px-2 py-0.5 ${sharp ? 'bg-sand' : 'bg-white'}`}
     >
       <Text {...CELL} strong style={WIDTHS[0]}>
         {rowTimeText(hour.time, formats)}
       </Text>
       <View style={WIDTHS[1]} className="flex-row items-center">
-        <SkyIcon code={hour.weatherCode} night={night} size={18} />
+        <SkyIcon code={hour.weatherCode} night={night} size={20} />
         <Text {...CELL} className="grow text-right">
           {shown(hour.tempC, (air) => `${degrees(air, units)}°`)}
         </Text>
       </View>
-      <Text {...CELL} style={WIDTHS[2]} className="text-right">
-        {shown(hour.pressureHpa, (hpa) => pressureAmount(hpa, formats))}
-      </Text>
-      <View style={WIDTHS[3]} className="flex-row items-center justify-end">
-        {sharp && <Icon name="warning" size={12} tone="alarm" />}
-        <Text {...CELL} strong={sharp} tone={sharp ? 'alarm' : 'ink'}>
-          {shown(change?.hpa, (hpa) => pressureChangeAmount(hpa, formats))}
-        </Text>
+      <View style={WIDTHS[2]} className="items-end">
+        <Text {...CELL}>{shown(hour.pressureHpa, (hpa) => pressureAmount(hpa, formats))}</Text>
+        {change && (
+          <View className="flex-row items-center gap-0.5">
+            {sharp && <Icon name="warning" size={11} tone="alarm" />}
+            <Text {...CELL} size="tiny" strong={sharp} tone={sharp ? 'alarm' : 'slate'}>
+              {pressureChangeAmount(change.hpa, formats)} in 3 h
+            </Text>
+          </View>
+        )}
       </View>
-      <View style={WIDTHS[4]} className="items-end">
+      <View style={WIDTHS[3]} className="items-end">
         <View className="flex-row items-center gap-0.5">
           {/* The arrow flies with the wind: a northerly points down. */}
           {hour.windDirDeg !== null && (
@@ -133,7 +134,7 @@ export function HourRow({ hour, change, night, formats }: Props): ReactElement {
           </Text>
         )}
       </View>
-      <Text {...CELL} style={WIDTHS[5]} className="text-right">
+      <Text {...CELL} style={WIDTHS[4]} className="text-right">
         {shown(hour.humidity, (percent) => percent.toFixed(0))}
       </Text>
     </View>

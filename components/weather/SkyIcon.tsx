@@ -12,7 +12,7 @@ const BY_DAY: Record<Sky, IconName> = {
   rain: 'rainy',
   'freezing rain': 'snow',
   snow: 'snow-outline',
-  thunder: 'thunderstorm',
+  thunder: 'flash',
 };
 
 const BY_NIGHT: Partial<Record<Sky, IconName>> = {

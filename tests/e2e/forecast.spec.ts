@@ -4,6 +4,7 @@ import { hasReference, reference } from '../support/reference';
 import { weatherReply } from '../support/replies';
 import { json, unreachable } from '../support/server';
 import { expect, test } from './app';
+import { look } from './look';
 
 const HOUR = 3_600_000;
 const NOW = Date.parse('2026-06-10T06:10Z');
@@ -158,8 +159,11 @@ test('after 14 days the dashboard asks whether the water temperature still holds
   await expect(app.id('factor-water')).toContainText('10 Jun');
   await expect(app.id('water-reminder')).toHaveCount(0);
 
+  app.server.answer = json(weatherReply(NOW + 15 * 24 * HOUR));
   await app.setTime(NOW + 15 * 24 * HOUR);
+  await app.restart();
   await expect(app.id('water-reminder')).toContainText(/still 18 °C.*on 10 Jun/);
+  await look(app, 'water-reminder');
   await app.tap('water-holds');
   await expect(app.id('water-reminder')).toHaveCount(0);
   await app.restart();
@@ -213,7 +217,7 @@ test('with location refused, "Use my position" gives the reason and keeps the sp
   context,
 }) => {
   await app.start();
-  await app.addSpot('Reed bay', '53, 13');
+  await app.addSpot('Reed bay', '53.1, 13.1');
   await app.tap('spot-card-open');
   await app.tap('spot-forecast');
   await context.clearPermissions();

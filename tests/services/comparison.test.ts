@@ -5,7 +5,7 @@ import { gatherWeather } from '@/services/weather/gather';
 import { WeatherRepository } from '@/services/weather/repository';
 import { speciesById } from '@/utils/content/species';
 import { HOUR } from '@/utils/time';
-import { dayChoices, rankSpots, savedUntilText, shortfallText } from '@/utils/weather/comparison';
+import { dayChoices, rankSpots, savedUntilText, shortfallOf } from '@/utils/weather/comparison';
 import { fillDisk } from '../device/sqlite';
 import { METRIC } from '../support/formats';
 import { aSnapshot, aSpot } from '../support/records';
@@ -34,6 +34,7 @@ async function compare({
   return rankSpots(spots, weather, { ...terms, from: { lat: 54, lon: 13 } });
 }
 const names = (rows) => rows.map(({ spot }) => spot.name).join('');
+const shortfallText = (rows) => shortfallOf(rows) && Object.values(shortfallOf(rows)).join(' | ');
 const saved = (rows, date = '2026-06-11') => savedUntilText(rows, date, NOW, METRIC);
 
 beforeEach(async () => {
@@ -64,9 +65,11 @@ test('spots rank by window, then a stormy one, then one that failed', async () =
   expect(rows[0].advice.window.index - rows[1].advice.window.index).toBe(7);
   expect(rows[2].advice).toMatchObject({ window: null, hazards: [{ kind: 'thunder' }] });
   expect(rows[3]).toMatchObject({ advice: null, distanceM: expect.closeTo(111_195, -1) });
-  expect(shortfallText(rows)).toMatch(/^No new weather for D. .*fault of its own/);
+  expect(shortfallText(rows)).toMatch(
+    /^Service down: 1 of 4 not updated \| No new weather for D. .*fault of its own/,
+  );
   expect(saved(rows)).toBe(
-    'The weather for 3 of 4 spots is saved for use offline until 06:10 Sat 13 Jun.',
+    'Weather for 3 of 4 spots saved for offline use until 06:10 Sat 13 Jun.',
   );
   expect(saved(rows, '2026-06-14')).toMatch(/Compare again nearer the day/);
 });
@@ -87,12 +90,12 @@ test('it stops at a 429, and uses what is saved for the rest', async () => {
       .split('')
       .sort(),
   ).toEqual(['A', 'D']);
-  expect(shortfallText(rows)).toMatch(/3 of 4 spots.*too many requests.*Saved weather is used/);
+  expect(shortfallText(rows)).toMatch(/3 of 4.*Saved weather is used.*too many requests/);
 });
 
 test('it gives up after two stalls in a row', async () => {
   server.answer = () => {};
-  expect(shortfallText(await compare())).toMatch(/4 of 4 spots.*did not answer/);
+  expect(shortfallText(await compare())).toMatch(/4 of 4.*did not answer/);
   expect(server.requests).toHaveLength(2);
 });
 
@@ -101,7 +104,7 @@ test('stopping ends it at once, with what has come', async () => {
   answer(calm, () => stop.abort());
   const rows = await compare({ signal: stop.signal });
   expect([server.requests.length, rows[0].spot.name]).toEqual([2, 'A']);
-  expect(shortfallText(rows)).toBe('No new weather for 3 of 4 spots.');
+  expect(shortfallText(rows)).toBe('Stopped: 3 of 4 not updated | No new weather for D; C; B.');
 });
 
 test('fresh weather and a shared cell are not asked for again, and a tie goes to the nearer', async () => {
@@ -128,7 +131,7 @@ test('with a full disk it ranks, and does not claim to have saved anything', asy
   await compare();
   const rows = await compare();
   expect([rows.every(({ advice }) => advice), saved(rows)]).toEqual([true, null]);
-  expect(shortfallText(rows)).toMatch(/^This weather could not be kept.*storage is full/);
+  expect(shortfallText(rows)).toMatch(/^This weather is not saved.*storage is full/);
 });
 
 test('a full cache keeps the weather that the compared spots already have', async () => {

@@ -6,7 +6,7 @@ import { distanceM, type Point } from '../geography';
 import type { Spot } from '../spots/spot';
 import { capitalised, counted } from '../text';
 import { calendarDate, clockText, daySpan, relativeDayText, type CalendarDate } from '../time';
-import { PROBLEMS, type WeatherProblem } from './problem';
+import { PROBLEMS, problemText, type WeatherProblem } from './problem';
 import { borrowedM, isUsable, usableUntil, weatherCell, type WeatherSnapshot } from './snapshot';
 
 export const MOST_COMPARED = 10;
@@ -65,22 +65,27 @@ export function rankSpots(
     );
 }
 
-/** Which spots got no new weather and why, or null if all did. */
-export function shortfallText(rows: ComparedSpot[]): string | null {
+/** Which spots got no new weather and why, as a line and the rest. Null if all went well. */
+export function shortfallOf(rows: ComparedSpot[]): { line: string; detail: string } | null {
   const missed = rows.filter(
     ({ problem, skipped }) => skipped || (problem && problem.kind !== 'unsaved'),
   );
   const problems = rows.flatMap(({ problem }) => problem ?? []);
-  const cause = problems.find(({ kind }) => kind === 'busy') ?? problems[0];
-  const which =
-    missed.length === 1 ? missed[0].spot.name : `${missed.length} of ${rows.length} spots`;
+  const problem =
+    problems.find(({ kind }) => kind === 'busy') ??
+    problems.find(({ kind }) => kind !== 'unsaved') ??
+    problems[0];
+  if (missed.length === 0)
+    return problem ? { line: PROBLEMS[problem.kind].line, detail: problemText(problem) } : null;
   const sentences = [
-    missed.length > 0 && `No new weather for ${which}.`,
-    cause && PROBLEMS[cause.kind].what,
-    cause && (PROBLEMS[cause.kind].advice || cause.note),
+    `No new weather for ${missed.map(({ spot }) => spot.name).join('; ')}.`,
     missed.some(({ advice }) => advice) && 'Saved weather is used where there is some.',
+    problem && problemText(problem),
   ];
-  return sentences.filter(Boolean).join(' ') || null;
+  return {
+    line: `${problem ? PROBLEMS[problem.kind].cause : 'Stopped'}: ${missed.length} of ${rows.length} not updated`,
+    detail: sentences.filter(Boolean).join(' '),
+  };
 }
 
 /** Until when the spots' own weather serves offline, and whether that reaches the day. */
@@ -101,7 +106,7 @@ export function savedUntilText(
     ends.length < rows.length
       ? `${ends.length} of ${rows.length} spots`
       : counted(rows.length, 'spot');
-  const saved = `The weather for ${which} is saved for use offline until ${clockText(until, formats)} ${relativeDayText(until, now)}.`;
+  const saved = `Weather for ${which} saved for offline use until ${clockText(until, formats)} ${relativeDayText(until, now)}.`;
   return until < daySpan(date).end
     ? `${saved} Compare again nearer the day, to have it with you.`
     : saved;
