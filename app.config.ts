@@ -22,12 +22,9 @@ const config: ExpoConfig = {
       backgroundColor: palette.lagoon,
     },
     // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture crashes at start on Android 14 without it.
-    blockedPermissions: [
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'READ_MEDIA_IMAGES',
-    ].map((name) => `android.permission.${name}`),
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
@@ -39,10 +36,12 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your position gives the forecast for where you are, and shows you on the map of your spots.',
+          'Your position gives the forecast for where you are, shows you on the map, and leads you back to a spot.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library always links Core Motion, and the App Store refuses that without a reason.
+        motionUsagePermission:
+          'The app never reads your motion activity. Its location library can, so iOS requires this notice.',
       },
     ],
     [
@@ -57,6 +56,9 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     '@react-native-community/datetimepicker',
+    // A build made with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withCameraStorage',
     './plugins/withoutHttpCache',
   ],
   experiments: { reactCompiler: true },

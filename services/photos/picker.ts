@@ -2,16 +2,20 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { UserError } from '@/utils/errors';
 import { discardTemporary, readTemporary } from '../files/temporary';
+import { Platform } from 'react-native';
 
 export type PhotoSource = 'camera' | 'gallery';
 
 /** The picker's copy, which may hold the position where it was taken. */
 export type Original = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'width' | 'height'>;
 
+const cameraNeeds = (): string =>
+  Platform.OS === 'android' && Platform.Version <= 28 ? 'Camera and Storage' : 'Camera';
+
 class AccessDenied extends UserError {
   constructor(source: PhotoSource) {
     super(
-      `${source === 'camera' ? 'Camera' : 'Photo'} access is off. To turn it on, open your phone’s Settings, find Fishing Assistant and allow ${source === 'camera' ? 'Camera' : 'Photos'}. The catch saves without a photo too.`,
+      `${source === 'camera' ? 'Camera' : 'Photo'} access is off. To turn it on, open your phone’s Settings, find Fishing Assistant and allow ${source === 'camera' ? cameraNeeds() : 'Photos'}. The catch saves without a photo too.`,
     );
   }
 }

@@ -4,7 +4,19 @@ import { Platform, Switch } from 'react-native';
 import { HOUR, MINUTE } from '@/utils/time';
 import { device } from '../device/state';
 import { aSpot } from '../support/records';
-import { awayFor, becomes, launch, openMap, pass, stored, tap, tapButton, type } from './phone';
+import {
+  awayFor,
+  becomes,
+  launch,
+  openMap,
+  pass,
+  stored,
+  tap,
+  tapButton,
+  type,
+  quit,
+  start,
+} from './phone';
 
 const CANCELLED = { success: false, error: 'user_cancel' };
 const PASSED = { success: true };
@@ -134,4 +146,12 @@ test('turning the lock on or off needs it to pass', async () => {
   }
   expect(settings).toEqual([null, 'true', 'true', 'false']);
   expect(device.hiddenInSwitcher).toBe(false);
+});
+
+test('the app stays hidden in the switcher when a new font size replaces its window', async () => {
+  await launch({ settings: { lockEnabled: true } });
+  await quit();
+  device.hiddenInSwitcher = false;
+  await start();
+  expect(device.hiddenInSwitcher).toBe(Platform.OS);
 });

@@ -27,6 +27,7 @@ const fresh = () => ({
   network: { online: true, listeners: new Set() },
   locale: { regionCode: 'GB', uses24hourClock: true, firstWeekday: 2 },
   hiddenInSwitcher: false,
+  captureTagged: false,
   mapMoves: [],
 });
 

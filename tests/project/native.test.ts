@@ -58,6 +58,7 @@ test('Android asks only for what the app uses, the libraries’ own requests inc
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
 });
@@ -72,6 +73,7 @@ test('iOS asks only for what the app uses, each with a reason of our own', () =>
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const [, reason] of reasons) expect(reason).not.toMatch(/PRODUCT_NAME/);
@@ -86,7 +88,7 @@ test('the app knows whether Android has a map key', () => {
   expect(JSON.stringify(keyed._internal.modResults.android.manifest)).toContain('test-key');
 });
 
-test('the generated native projects switch the HTTP disk caches off', () => {
+test('the generated native projects have scenes, no HTTP disk cache, and storage up to Android 9', () => {
   for (const name of ['package.json', 'app.config.ts', 'assets', 'plugins'])
     cpSync(name, onDevice(name), { recursive: true });
   symlinkSync(resolve('node_modules'), onDevice('node_modules'));
@@ -103,5 +105,12 @@ test('the generated native projects switch the HTTP disk caches off', () => {
   expect(source('AppDelegate.swift')).toContain(
     'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0',
   );
+  expect(source('FishingAssistant/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*SceneDelegate/,
+  );
+  expect(source('AppDelegate.swift')).not.toContain('UIWindow(frame');
+  expect(source('main/AndroidManifest.xml').match(/<[^<]*WRITE_EXTERNAL_STORAGE[^>]*>/g)).toEqual([
+    expect.stringMatching(/maxSdkVersion="28" tools:replace="android:maxSdkVersion"/),
+  ]);
   expect(source('MainApplication.kt')).toMatch(/setOkHttpClientFactory .*\n\s*loadReactNative/);
 });
