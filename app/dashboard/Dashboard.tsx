@@ -27,7 +27,7 @@ export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactE
   }, [preload]);
 
   const shortcuts = (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-1">
       <Shortcut
         icon="add-circle-outline"
         label="Log catch"

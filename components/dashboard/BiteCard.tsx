@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormats } from '@/context/useFormats';
 import { useSpeciesChoices } from '@/context/useSpeciesChoices';
 import type { AdviceInput } from '@/utils/bite/advice';
-import { cautionsNow } from '@/utils/bite/cautions';
+import { cautionsNow, isUnsafeNow } from '@/utils/bite/cautions';
 import type { Bite } from '@/utils/bite/forecast';
 import { dragText } from '@/utils/bite/readings';
 import { Card } from '../Card';
@@ -27,7 +27,9 @@ const ROUGH = { borderStyle: 'dashed', backgroundColor: palette.mist } as const;
 /** The answer for now. An index by moon and season alone has no colour, and a broken border. */
 export function BiteCard({ input, bite, onAim, children }: Props): ReactElement {
   const cautions = cautionsNow(input, useFormats());
-  const tone = bite.hour ? GRADE_TONES[bite.grade] : 'slate';
+  const unsafe = isUnsafeNow(input);
+  // Green would say go.
+  const tone = !bite.hour ? 'slate' : unsafe ? 'ink' : GRADE_TONES[bite.grade];
   const drag = cautions.length === 0 && dragText(bite);
   return (
     <Card tight style={bite.hour ? null : ROUGH}>
@@ -54,11 +56,14 @@ export function BiteCard({ input, bite, onAim, children }: Props): ReactElement 
             >
               {bite.grade}
             </Text>
-            {!bite.hour && (
-              <Text testID="bite-rough" size="small" strong tone="slate">
-                by moon and season
-              </Text>
-            )}
+            <Text
+              testID="bite-basis"
+              size="small"
+              strong={unsafe || !bite.hour}
+              tone={unsafe ? 'alarm' : 'slate'}
+            >
+              {unsafe ? 'but unsafe now' : bite.hour ? 'bite now' : 'by moon and season'}
+            </Text>
           </View>
           <Select
             testID="species-picker"

@@ -17,7 +17,7 @@ export function Shortcut({
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="min-w-11 grow items-center rounded-xl border-2 border-ink bg-white px-0.5 py-1.5 active:opacity-60"
+      className="min-w-11 grow min-[380px]:min-w-[18%] items-center rounded-xl border-2 border-ink bg-white px-0.5 py-1.5 active:opacity-60"
     >
       <Icon name={icon} size={24} />
       <Text size="tiny" strong>

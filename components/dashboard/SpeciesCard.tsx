@@ -77,7 +77,7 @@ export function SpeciesCard({ conditions, chosen, place, onAim, onGuide }: Props
       )}
       <Text size="tiny" tone="slate">
         {!conditions.hour && 'By moon and season only. '}The values for each fish are model
-        estimates.
+        estimates. Check which you may fish for here.
       </Text>
     </Card>
   );

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '@/context/useFormats';
 import type { DayAdvice } from '@/utils/bite/advice';
-import { hazardsText, windowText } from '@/utils/bite/adviceText';
+import { windowText } from '@/utils/bite/adviceText';
+import { hazardCautions } from '@/utils/bite/cautions';
 import { dayWeather, weekdayText } from '@/utils/bite/days';
 import { gradeOf } from '@/utils/bite/forecast';
 import { compassPoint } from '@/utils/geography';
@@ -52,14 +53,14 @@ export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
             {capitalised(notes.join(' · '))}
           </Text>
         )}
-        {hazards.length > 0 && (
-          <View className="flex-row items-center gap-1">
+        {hazardCautions(hazards, day.span.start, formats).map(({ kind, line }) => (
+          <View key={kind} className="flex-row items-center gap-1">
             <Icon name="warning" size={14} tone="alarm" />
             <Text testID="week-hazard" size="tiny" strong tone="alarm" className="shrink">
-              {hazardsText(hazards)}
+              {line}
             </Text>
           </View>
-        )}
+        ))}
       </View>
       {window && (
         <View className="items-end">

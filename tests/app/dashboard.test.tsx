@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, RefreshControl } from 'react-native';
 import { SealedCache } from '@/services/weather/cache';
@@ -24,13 +25,21 @@ afterEach(() => server.close());
 
 const weatherArrives = () => until(() => screen.queryByText(/^Data as of .* just now$/));
 
+const COVERED = { includeHiddenElements: true };
+
+async function aimAt(speciesId) {
+  if (Platform.OS === 'ios') await tapButton('Target species: Pike');
+  fireEvent(screen.getByTestId('species-picker'), 'valueChange', speciesId);
+  await pass();
+}
+
 test('a first launch asks for location, skips the ruler and shows the index for fetched weather', async () => {
   await start();
   await tap('onboarding-locate');
   await tap('onboarding-skip-ruler');
   await weatherArrives();
   expect(screen.getByTestId('bite-index')).toHaveTextContent('86');
-  expect(screen.getAllByTestId('strip-hour')).toHaveLength(24);
+  expect(screen.getAllByTestId('week-day')).toHaveLength(7);
   await tap('factor-wind');
   expect(screen.getAllByTestId('weather-row')).toHaveLength(72);
 });
@@ -70,10 +79,53 @@ test('weather is refreshed on a pull, and on return once it is 30 minutes old', 
 test('the species picker changes the index', async () => {
   await launch();
   await weatherArrives();
-  if (Platform.OS === 'ios') await tapButton('Target species: Pike');
-  fireEvent(screen.getByTestId('species-picker'), 'valueChange', 'tench');
+  await aimAt('tench');
+  expect(screen.getByTestId('bite-index', COVERED)).toHaveTextContent('74');
+});
+
+test('the target lasts over a restart, and gives way to a new default', async () => {
+  await launch();
+  await weatherArrives();
+  await aimAt('tench');
+  await quit();
+  await start();
+  expect(screen.getByTestId('factor-season')).toHaveTextContent(/October for tench/);
+  await tapButton('Settings');
+  if (Platform.OS === 'ios') await tapButton('Default species: Pike');
+  fireEvent(screen.getAllByLabelText('Default species').at(-1), 'valueChange', 'perch');
   await pass();
-  expect(screen.getByTestId('bite-index', { includeHiddenElements: true })).toHaveTextContent('74');
+  expect(screen.getByTestId('factor-season', COVERED)).toHaveTextContent(/October for perch/);
+});
+
+test('a target that cannot be kept still shows, and the user is told', async () => {
+  await launch();
+  await weatherArrives();
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+  await aimAt('tench');
+  expect(screen.getByTestId('bite-index', COVERED)).toHaveTextContent('74');
+  expect(screen.getByText(/will not be remembered/, COVERED)).toBeOnTheScreen();
+});
+
+test('a finger and a screen reader each reach an hour of the picture, and a scroll does not', async () => {
+  await launch();
+  await weatherArrives();
+  await layOut('day-picture');
+  const picture = () => screen.getByTestId('day-picture');
+  const touch = (event, x, y) =>
+    fireEvent(picture(), event, { nativeEvent: { locationX: x, pageX: x + 26, pageY: y } });
+  expect(picture().props['aria-label']).toMatch(/No window: strong wind\. Unsafe throughout/);
+
+  touch('responderGrant', 30, 400);
+  touch('responderMove', 34, 340);
+  touch('responderRelease', 34, 340);
+  expect(screen.queryByTestId('hour-detail')).toBeNull();
+
+  touch('responderGrant', 30, 400);
+  touch('responderMove', 215, 404);
+  expect(screen.getByTestId('hour-detail')).toHaveTextContent(/Today 16:00.*Unsafe: strong wind/);
+
+  fireEvent(picture(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(picture()).toHaveAccessibilityValue({ text: /^Today 17:00\. 85 Excellent\. Unsafe/ });
 });
 
 test('with no endpoint the app says so and asks nothing', async () => {

@@ -100,6 +100,7 @@ for (const viewport of [
         /Thunder 07:00–10:00/,
         /Strong wind 07:00–10:00/,
       ]);
+      await expect(app.id('bite-basis')).toHaveText('but unsafe now');
       await firstScreen(app, 'advice-storm');
       await app.id('forecast-caution').first().tap();
       await expect(app.id('forecast-caution').last()).toContainText('gusts up to 21.0 m/s');
@@ -109,7 +110,7 @@ for (const viewport of [
     test('offline with nothing saved', async ({ app }) => {
       app.server.answer = unreachable;
       await app.start(JUNE);
-      await expect(app.id('bite-rough')).toBeVisible();
+      await expect(app.id('bite-basis')).toHaveText('by moon and season');
       await expect(app.id('bite-advice')).toContainText('by moon and season');
       await expect(app.id('factor-season')).toBeVisible();
       await expect(app.id('week-day')).toHaveCount(0);

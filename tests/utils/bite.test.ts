@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import { biteAt, gradeOf } from '@/utils/bite/forecast';
-import { adviceText, bestWindow, comingHours } from '@/utils/bite/outlook';
-import { factorReadings } from '@/utils/bite/readings';
+import { dragText, factorReadings, pointsLost } from '@/utils/bite/readings';
 import * as score from '@/utils/bite/scores';
 import { speciesById } from '@/utils/content/species';
 import { HOUR, MINUTE } from '@/utils/time';
-import { METRIC } from '../support/formats';
+import { AMERICAN, METRIC } from '../support/formats';
 import { aSnapshot } from '../support/records';
 
 // A full moon, in a month that scores 1 for pike.
 const NOW = Date.parse('2026-10-26T04:12Z');
+
 const pike = speciesById('pike');
 const input = (vary, more = {}) => ({
   lat: 61,
@@ -160,7 +160,7 @@ test('an unknown factor’s weight goes to the rest', () => {
 
 test('the forecast’s water temperature comes before the manual one, and the row says which', () => {
   const reading = (vary, manualWaterTempC) =>
-    factorReadings(biteAt(input(vary, { manualWaterTempC })), pike, 'metric').water;
+    factorReadings(biteAt(input(vary, { manualWaterTempC })), pike, METRIC).water;
   expect(reading(() => ({ waterTempC: 0 }), 12)).toMatch(/^0 °C from the forecast/);
   expect(reading(undefined, 0)).toMatch(/^0 °C set by you/);
   expect(reading(undefined, null)).toMatch(/^water temp unknown/);
@@ -206,37 +206,52 @@ test('any weather gives a whole index from 0 to 100, and shares that sum to 1', 
       const bite = biteAt(input((i) => (i === 0 ? present : other)));
       expect(Number.isInteger(bite.index) && bite.index >= 0 && bite.index <= 100).toBe(true);
       expect(bite.factors.reduce((sum, { share }) => sum + share, 0)).toBeCloseTo(1, 9);
-      expect(Object.values(factorReadings(bite, pike, 'imperial')).join()).not.toMatch(
+      expect(Object.values(factorReadings(bite, pike, AMERICAN)).join()).not.toMatch(
         /NaN|undefined|null/,
       );
     }),
   );
 });
 
-test('the advice names the best hours and what holds the bite back', () => {
-  const hours = comingHours(
-    input((hour) => ({ windMs: hour >= 13 && hour < 16 ? 3 : 14 })),
-    [],
-  );
-  expect(hours).toHaveLength(24);
-  expect(adviceText(hours, NOW, METRIC)).toMatch(
-    /^Best today 17:00–20:00, at about 99; right now the wind holds the bite back most/,
+test('the costs are each within a point of exact, and add up to 100 with the index', () => {
+  const hour = fc.record({
+    tempC: fc.integer({ min: -20, max: 40 }),
+    pressureHpa: fc.integer({ min: 995, max: 1002 }),
+    windMs: fc.integer({ min: 0, max: 14 }),
+    waterTempC: fc.option(fc.integer({ min: 0, max: 30 })),
+  });
+  fc.assert(
+    fc.property(hour, hour, (present, other) => {
+      const bite = biteAt(input((i) => (i === 0 ? present : other)));
+      const points = pointsLost(bite);
+      expect(points.reduce((sum, lost) => sum + lost, bite.index)).toBe(100);
+      bite.factors.forEach(({ score, share }, i) =>
+        expect(Math.abs(points[i] - 100 * share * (1 - (score ?? 1)))).toBeLessThan(1),
+      );
+    }),
   );
 });
 
-test('a feeding period decides between equal hours, and hours without weather never win', () => {
-  const major = { kind: 'major', start: NOW + 6 * HOUR, end: NOW + 8 * HOUR };
-  expect(bestWindow(comingHours(input(), [major])).map(({ feeding }) => feeding)).toEqual([
-    'major',
-    'major',
-    'major',
-  ]);
-
-  const short = aSnapshot(NOW, () => ({ windMs: 14 }));
-  short.hours.length = 30;
+test('what holds the bite back is named only under Excellent, and only with weather', () => {
+  const gale = () => ({ windMs: 14 });
+  expect(biteAt(input(gale)).grade).toBe('Excellent');
+  expect(dragText(biteAt(input(gale)))).toBeNull();
+  expect(dragText(biteAt(input(gale, { manualWaterTempC: 4 })))).toBe(
+    'The wind holds the bite back most.',
+  );
   expect(
-    bestWindow(comingHours(input(undefined, { snapshot: short }), [major])).every(
-      ({ bite }) => bite.hour,
-    ),
-  ).toBe(true);
+    dragText(biteAt(input(gale, { snapshot: null, species: speciesById('tench') }))),
+  ).toBeNull();
+});
+
+test('the readings follow the user’s units, and date their own water temperature', () => {
+  const bite = biteAt(
+    input((hour) => ({ pressureHpa: hour < 0 ? 1017 : 1013 }), { manualWaterTempC: 10 }),
+  );
+  expect(factorReadings(bite, pike, AMERICAN, Date.parse('2026-08-12T12:00Z'))).toMatchObject({
+    'pressure-trend': 'falling 0.12 inHg in 3 h',
+    'pressure-level': '29.91 inHg',
+    wind: '7 mph from SW',
+    water: '50 °F set by you on 12 Aug, best 50–64.4 °F',
+  });
 });

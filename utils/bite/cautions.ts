@@ -10,7 +10,9 @@ import type { BiteInput } from './forecast';
 import {
   believedRows,
   HAZARD_KINDS,
+  hazardsDuring,
   hazardsIn,
+  isUnsafe,
   reachOf,
   type Hazard,
   type HazardKind,
@@ -96,6 +98,11 @@ export function cautionsNow(
     });
   return cautions;
 }
+
+export const isUnsafeNow = ({ snapshot, now }: BiteInput): boolean =>
+  hazardsDuring(hazardsIn(believedRows(snapshot, now)), { start: now, end: now + 1 }).some(
+    isUnsafe,
+  );
 
 /** Small print for weather that could not warn of thunder. */
 export function thunderGapText(snapshot: WeatherSnapshot | null, now: number): string | null {

@@ -17,8 +17,11 @@ export function pictureText(advice: Advice, picture: Picture, formats: Formats):
     const { start } = advice.hours.find(({ end }) => end > time) ?? advice.hours[0];
     return `${name} ${index} at ${clockText(start, formats)}`;
   };
+  const whole = ({ start, end }: Span): boolean =>
+    start <= picture.span.start && end >= picture.span.end;
   const listed = (name: string, spans: Span[]): string | false =>
-    spans.length > 0 && `${name} ${spans.map((span) => spanText(span, formats)).join(' and ')}`;
+    spans.length > 0 &&
+    `${name} ${spans.map((span) => (whole(span) ? 'throughout' : spanText(span, formats))).join(' and ')}`;
   const blind = picture.curves
     .filter(({ hasWeather }) => !hasWeather)
     .map(({ points }) => ({ start: points[0].time, end: points[points.length - 1].time }));

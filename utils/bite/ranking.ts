@@ -15,13 +15,14 @@ export function bestSpecies(
   region: Region | null,
 ): Record<Species['group'], Ranked[]> {
   const regions = region && chosen.regions.includes(region) ? [region] : chosen.regions;
+  const [water] = chosen.waters;
+  const waterRank = ({ species }: Ranked): number => species.waters.indexOf(water);
   const ranked = SPECIES.filter(
     (species) =>
-      species.waters.includes(chosen.waters[0]) &&
-      species.regions.some((home) => regions.includes(home)),
+      species.waters.includes(water) && species.regions.some((home) => regions.includes(home)),
   )
     .map((species) => ({ species, index: indexFor(conditions, species) }))
-    .sort((a, b) => b.index - a.index);
+    .sort((a, b) => b.index - a.index || waterRank(a) - waterRank(b));
   const top = (group: Species['group']): Ranked[] =>
     ranked.filter(({ species }) => species.group === group).slice(0, SHOWN);
   return { predator: top('predator'), whitefish: top('whitefish') };

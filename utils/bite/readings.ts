@@ -29,7 +29,7 @@ export const FACTOR_NAMES: Record<FactorId, string> = {
 export const moonText = (phase: number): string =>
   `${phaseName(phase)}, ${Math.round(100 * illumination(phase))}% lit`;
 
-export function windText(speedMs: number, fromDeg: number | null, units: Units = 'metric'): string {
+function windText(speedMs: number, fromDeg: number | null, units: Units): string {
   const from = fromDeg === null ? ', direction unknown' : ` from ${compassPoint(fromDeg)}`;
   return `${windSpeedText(speedMs, units)}${from}`;
 }

@@ -60,8 +60,10 @@ function hourlyBonus({ daylight, periods }: Sky, start: number, count: number): 
       points[i] += perHour * (Math.min(to, i + 1) - Math.max(from, i));
   }
   for (const period of periods) award(period, BONUS[period.kind]);
+  // Dawn and dusk last two hours, most of it in the light.
   for (const sun of daylight)
-    for (const moment of [sun.start, sun.end]) award(around(moment, HOUR), BONUS.twilight);
+    for (const middle of [sun.start + HOUR / 2, sun.end - HOUR / 2])
+      award(around(middle, HOUR), BONUS.twilight);
   return points;
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import type { Picture } from '@/utils/bite/picture';
 import { Text } from '../../Text';
+import { palette } from '../../theme';
 import { Major, Minor, Night, Unsafe } from './marks';
 
 /** Names the marks that the picture has. A screen reader hears them from the picture itself. */
@@ -20,6 +21,7 @@ export function Key({ picture }: { picture: Picture }): ReactElement {
         .map(({ name, Mark, height }) => (
           <View key={name} className="flex-row items-center gap-1">
             <Svg width={16} height={height + 2}>
+              <Rect x={1} y={1} width={14} height={height} rx={3} fill={palette.white} />
               <Mark x={1} y={1} width={14} height={height} />
             </Svg>
             <Text size="tiny" tone="slate">
