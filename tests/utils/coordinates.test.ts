@@ -60,6 +60,10 @@ test.each([
   ['Яма 58,4123 38,4456', 58.4123, 38.4456],
   ["Mark 7 N 60°10.194' E 024°56.304'", 60.1699, 24.9384],
   ["Wreck\n50°45'.950 N\n001°17'.900 W\nDepth 20 m", 50.7658333, -1.2983333],
+  ["50° 45.'950 N 001° 17.'900 W", 50.7658333, -1.2983333],
+  ['N44.7.4040 W93.14.0700', 44.1234, -93.2345],
+  ["017 N 60°10.194' E 024°56.304'", 60.1699, 24.9384],
+  ["WPT 017 60°10.194'N 024°56.304'E", 60.1699, 24.9384],
 ])('also reads %j', (text, lat, lon) => expect(parseCoordinates(text)).toEqual(near(lat, lon)));
 
 test.each([
@@ -93,6 +97,8 @@ test.each([
   ['caught 2.5, 3.1 kg', /not a position/],
   ['at44.1234, -93.2345', /not a position/],
   ['https://omaps.app/o4B4pYZsRs/Bay', /no coordinates/],
+  ['S1 44.1234, -93.2345', /not a position/],
+  ['https://maps.google.com/?q=61.4,25.7 https://maps.google.com/?q=62.4,25.7', /two positions/],
   ['1'.repeat(1_000_000), /too long/],
 ])('refuses case %# with its cause', (text, cause) =>
   expect(parseCoordinates(text).error).toMatch(cause),

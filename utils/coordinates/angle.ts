@@ -31,6 +31,7 @@ const WORDS: [RegExp, string][] = [
 const NOTATIONS: [RegExp, string][] = [
   // Charts put the mark before the decimals: 45'.950. A comma there may instead end the latitude.
   [/(^|[^\d.])(\d+)([°'"]) ?\.(\d+)/g, '$1$2.$4$3'],
+  [/(^|[^\d.])(\d+)\.(['"])(\d+)/g, '$1$2.$4$3'],
   [/(^|[^\d.,])(\d+)(['"]),(\d+)(?![\d.]| ?°)/g, '$1$2.$4$3'],
   [/(^|[^\d.,])(\d+)°,(\d{3,})(?![\d.]| ?°)/g, '$1$2.$3°'],
   // A point for each mark: 44.07.404 is minutes, and 44.07.24.2 has seconds.
@@ -42,6 +43,8 @@ const NOTATIONS: [RegExp, string][] = [
 const LETTERED_NOTATIONS: [RegExp, string][] = [
   // A dash cannot be a minus sign, and parts the minutes: 60-10.194N.
   [/(\d)-(?=\d)/g, '$1 '],
+  // Points for marks again, in shapes that could otherwise be dates.
+  [/(^|[^\d.])(\d{1,3})\.(\d\d?)\.(\d{3,5})(?![\d.])/g, "$1$2°$3.$4'"],
   // NMEA 0183 runs degrees and minutes together, and parts them from the letter: 4407.404,N.
   [/(\d), ?([NSEW])(?=,|$)/g, '$1$2'],
   [/(^|[^\d.,]|[NSEW],)(\d{2,3})(\d\d\.\d+)/g, "$1$2°$3'"],

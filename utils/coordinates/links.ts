@@ -1,4 +1,4 @@
-import { parsePair, type Parsed } from './pair';
+import { onlyPosition, parsePair, TWO_POSITIONS, type Parsed } from './pair';
 
 const NO_POSITION = {
   error:
@@ -90,9 +90,11 @@ function parseWeb(link: string): Parsed {
 export function parseLink(text: string): Parsed | null {
   const geo = /\bgeo:.*/i.exec(text)?.[0].trim();
   // A sentence's own punctuation may follow the link.
-  const web = /(?:https?:\/\/|\b(?:www|maps)\.(?=[a-z]))\S*[^\s.,;!]/i.exec(text)?.[0];
+  const web = text.match(/(?:https?:\/\/|\b(?:www|maps)\.(?=[a-z]))\S*[^\s.,;!]/gi);
   try {
-    return web ? parseWeb(web) : geo ? parseGeo(geo) : null;
+    if (!web) return geo ? parseGeo(geo) : null;
+    const readings = web.map(parseWeb);
+    return onlyPosition(readings, TWO_POSITIONS) ?? readings[0];
   } catch (error) {
     if (error instanceof URIError)
       return { error: 'This link is cut off or damaged. Copy it again.' };

@@ -5,9 +5,20 @@ export type Parsed = Point | { error: string };
 
 export const LONGEST_PLAIN = 200;
 
+export const TWO_POSITIONS = 'That holds two positions. Keep only the one that you want.';
+
 const EXAMPLE = 'like 61.4827, 25.7316';
 
 export type Halves = [Angle, Angle];
+
+/** The position, if there is one and all agree on it. Null if there is none. */
+export function onlyPosition(readings: Parsed[], error: string): Parsed | null {
+  const points = readings.filter((reading) => 'lat' in reading);
+  if (points.length === 0) return null;
+  return points.every(({ lat, lon }) => lat === points[0].lat && lon === points[0].lon)
+    ? points[0]
+    : { error };
+}
 
 /** Every way of cutting the text in two so that both halves are angles. */
 function cuts(text: string): Halves[] {
@@ -25,8 +36,7 @@ function cuts(text: string): Halves[] {
     const alike =
       !first.axis === !second.axis &&
       (first.parts === second.parts || (first.marked && second.marked));
-    if (alike || (certain && (first.parts === second.parts || first.marked || second.marked)))
-      found.push([first, second]);
+    if (alike || (certain && first.parts === second.parts)) found.push([first, second]);
   }
   return found;
 }
@@ -63,17 +73,11 @@ export function parsePair(
   }
 
   const readings = cuts(text).filter(counts).map(toPoint);
-  const points = readings.filter((reading) => 'lat' in reading);
-  if (points.length === 0)
-    return (
-      readings[0] ?? {
-        error: `That is not a position. Write latitude, then longitude, ${EXAMPLE}.`,
-      }
-    );
-  return points.every(({ lat, lon }) => lat === points[0].lat && lon === points[0].lon)
-    ? points[0]
-    : {
-        error:
-          'That can be read in more than one way. Put a semicolon between latitude and longitude.',
-      };
+  return (
+    onlyPosition(
+      readings,
+      'That can be read in more than one way. Put a semicolon between latitude and longitude.',
+    ) ??
+    readings[0] ?? { error: `That is not a position. Write latitude, then longitude, ${EXAMPLE}.` }
+  );
 }

@@ -1,4 +1,4 @@
-import { parsePair, type Halves, type Parsed } from './pair';
+import { onlyPosition, parsePair, TWO_POSITIONS, type Halves, type Parsed } from './pair';
 
 const LETTER = String.raw`[A-Z\u00c0-\u02af\u0370-\u1fff\u3040-\ud7ff]`;
 
@@ -25,11 +25,14 @@ function convincing([first, second]: Halves, doubtful: boolean): boolean {
   return !doubtful && (decimals >= 3 || (first.parts > 1 && first.marked && second.marked));
 }
 
+/** A waypoint's number, where what follows it can only be the start of a position. */
+const LABEL = /^\d+(?:[:)]\s+|\s+(?=[NSEW]\s*\d|\d+°))/;
+
 /** What stands between the words, without punctuation or a label's number at its ends. */
 const trimmed = (stretch: string): string =>
   stretch
     .replace(/^(?:[^\dA-Z+-]|[+-]\s)+/, '')
-    .replace(/^\d+(?:[:)]\s*|\s+(?=[NSEW]\s*\d))/, (label) => (/\d:$/.test(label) ? label : ''))
+    .replace(LABEL, '')
     .replace(/[^\dA-Z°'"]+$/, '');
 
 /** A number that belongs to the next word, as in "… -93.2345, 3 m deep". */
@@ -44,7 +47,7 @@ export function parseInProse(text: string): Parsed | null {
       return PART_OF_A_POSITION.test(word) ? whole : '\0';
     })
     .split('\0');
-  if (between.length === 1) return null;
+  if (between.length === 1 && !LABEL.test(text)) return null;
 
   const counts = (halves: Halves): boolean => convincing(halves, doubtful);
   const points = (text.match(NMEA) ?? between.map(trimmed)).flatMap(
@@ -53,9 +56,5 @@ export function parseInProse(text: string): Parsed | null {
         .map((part) => parsePair(part, counts))
         .find((parsed) => 'lat' in parsed) ?? [],
   );
-  const [first] = points;
-  if (!first) return null;
-  return points.every(({ lat, lon }) => lat === first.lat && lon === first.lon)
-    ? first
-    : { error: 'That holds two positions. Keep only the one that you want.' };
+  return onlyPosition(points, TWO_POSITIONS);
 }
