@@ -1,21 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsPresent } from '@/context/useIsPresent';
 import { usePosition } from '@/context/usePosition';
 import { usePreferences } from '@/context/usePreferences';
-import { useServices } from '@/context/useServices';
-import { useTask } from '@/context/useTask';
-import { hasMapProvider } from '@/services/mapProvider';
-import { valueOf } from '@/utils/errors';
 import { showsOutlines } from '@/utils/map/outlines';
-import { SPOT_ZOOM } from '@/utils/map/viewport';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { GridMap } from './grid/GridMap';
+import { MapControls } from './MapControls';
 import { ProviderMap } from './ProviderMap';
-import { ScaleBar } from './ScaleBar';
-import { StyleButton } from './StyleButton';
 import type { SurfaceProps } from './surface';
 import type { MapView } from './useMapView';
 import { useSurfaceChoice } from './useSurfaceChoice';
@@ -40,13 +32,14 @@ export function MapCanvas({
   bottom,
   ...handlers
 }: Props): ReactElement {
-  const { view, goal, size, setSize, zoomBy, onViewChange, onDrag } = map;
-  const { locator } = useServices();
+  const { view, goal, size, setSize, onViewChange, onDrag } = map;
   const { fix } = usePosition();
   const fixIsPresent = useIsPresent(fix);
-  const { provider, possible, fallback, onLoaded, onMove, decline, retry } = useSurfaceChoice();
+  const choice = useSurfaceChoice();
+  const { provider, onLoaded, onMove } = choice;
   const { mapStyle } = usePreferences();
-  const locating = useTask();
+  // The map itself is drawn first.
+  const settled = useDeferredValue(size !== null);
 
   const surface = view &&
     size && {
@@ -60,10 +53,6 @@ export function MapCanvas({
       fix,
       fixIsPresent,
     };
-  async function goToPosition(): Promise<void> {
-    const { lat, lon } = valueOf(await locator.presentFix());
-    map.follow({ lat, lon, zoom: Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1) });
-  }
 
   return (
     <View className="flex-1 overflow-hidden border-y-2 border-ink bg-shallows">
@@ -98,46 +87,13 @@ export function MapCanvas({
       )}
       <View pointerEvents="box-none" className="absolute inset-0 gap-1 p-1.5">
         {top}
-        <View
-          pointerEvents="box-none"
-          className={`flex-1 flex-row justify-between gap-2 overflow-hidden ${possible ? 'min-h-16' : ''}`}
-        >
-          <View pointerEvents="box-none" className="mt-3.5 flex-1 items-start gap-1">
-            <View pointerEvents="box-none" className="flex-row items-start gap-1.5">
-              {possible && (
-                <Button
-                  iconOnly
-                  icon={provider ? 'grid-outline' : 'map-outline'}
-                  label={provider ? 'Switch to the grid' : 'Switch to the map'}
-                  onPress={provider ? decline : retry}
-                />
-              )}
-              {view && <ScaleBar view={view} />}
-            </View>
-            {fallback && (
-              <Text size="tiny" strong className="rounded-md bg-white/90 px-1.5 py-1">
-                {fallback}
-              </Text>
-            )}
-          </View>
-          <View
-            pointerEvents="box-none"
-            className="mt-3.5 w-24 flex-wrap-reverse content-start gap-1.5"
-          >
-            <Button iconOnly repeats icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
-            <Button iconOnly repeats icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
-            <Button
-              iconOnly
-              icon="locate"
-              label="Go to my position"
-              busy={locating.busy}
-              onPress={() => locating.run(goToPosition)}
-            />
+        {settled ? (
+          <MapControls map={map} choice={choice}>
             {controls}
-            {hasMapProvider() && <StyleButton onChosen={retry} />}
-          </View>
-        </View>
-        <Notice alarm text={locating.problem} onDismiss={locating.dismiss} />
+          </MapControls>
+        ) : (
+          <View pointerEvents="none" className="flex-1" />
+        )}
         {bottom}
       </View>
     </View>

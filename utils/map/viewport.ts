@@ -24,11 +24,15 @@ export const WHOLE_WORLD: Viewport = { lat: 30, lon: 0, zoom: 1.5 };
 
 const EDGE_LATITUDE = 85.05112878;
 
+const TURN = 2 * Math.PI;
+const { atanh, sin } = Math;
+
 const worldPoints = (zoom: number): number => TILE * 2 ** zoom;
 
 export function project({ lat, lon }: Point): XY {
-  const sine = Math.sin(clamp(lat, -EDGE_LATITUDE, EDGE_LATITUDE) * RADIAN);
-  return { x: lon / 360 + 0.5, y: 0.5 - Math.atanh(sine) / (2 * Math.PI) };
+  // This runs once for every spot, so it calls as little as it can.
+  const inside = lat > EDGE_LATITUDE ? EDGE_LATITUDE : lat < -EDGE_LATITUDE ? -EDGE_LATITUDE : lat;
+  return { x: lon / 360 + 0.5, y: 0.5 - atanh(sin(inside * RADIAN)) / TURN };
 }
 
 export const unproject = ({ x, y }: XY): Point => ({

@@ -1,16 +1,13 @@
 import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { degreeLines } from '@/utils/map/graticule';
 import { stretchNear } from '@/utils/map/guidance';
-import { showsOutlines } from '@/utils/map/outlines';
 import type { Viewport } from '@/utils/map/viewport';
 import { palette } from '../../theme';
-import { drawnArea, type SurfaceProps } from '../surface';
-import { DegreeLine } from './DegreeLine';
+import type { SurfaceProps } from '../surface';
+import { Backdrop } from './Backdrop';
 import { GridAccuracy, GridLine, GridPin, GridPosition } from './GridMarks';
 import { Layer } from './layers';
-import { Outlines } from './Outlines';
 import { useCamera } from './useCamera';
 import { useWheel } from './useWheel';
 
@@ -31,29 +28,14 @@ export function GridMap(props: SurfaceProps): ReactElement {
   const activate = (id: string): void =>
     latest.current.onTap(latest.current.pins.find((pin) => pin.id === id) ?? null);
 
-  // The markers come first, and the outlines when there is time.
-  const outlined = useDeferredValue<Viewport | null>(view, null);
-  const { meridians, parallels } = degreeLines(view, drawnArea(size));
+  // The markers and gestures come first, and what lies under them in the frames after.
+  const backdrop = useDeferredValue<Viewport | null>(view, null);
   return (
     <GestureDetector gesture={gesture}>
       <View ref={surface} testID="map-grid" collapsable={false} style={SURFACE}>
-        {outlined && showsOutlines(outlined) && (
-          <Layer drag={drag} along="both">
-            <Outlines frame={frame} view={outlined} size={size} />
-          </Layer>
-        )}
-        <Layer drag={drag} along="x">
-          {meridians.map((line) => (
-            <DegreeLine key={line.label} meridian frame={frame} length={size.height} {...line} />
-          ))}
-        </Layer>
-        <Layer drag={drag} along="y">
-          {parallels.map((line) => (
-            <DegreeLine key={line.label} frame={frame} length={size.width} {...line} />
-          ))}
-        </Layer>
+        {backdrop && <Backdrop frame={frame} drag={drag} view={backdrop} size={size} />}
         <Layer drag={drag} along="both">
-          {fix && <GridAccuracy frame={frame} fix={fix} />}
+          {fix && backdrop && <GridAccuracy frame={frame} fix={fix} />}
           {fix && target && (
             <GridLine frame={frame} {...stretchNear(fix, target, view, size.width + size.height)} />
           )}
