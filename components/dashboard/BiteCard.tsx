@@ -22,6 +22,7 @@ type Props = {
   children: ReactNode;
 };
 
+const THREE_DIGITS = { fontSize: 56 };
 const ROUGH = { borderStyle: 'dashed', backgroundColor: palette.mist } as const;
 
 /** The answer for now. An index by moon and season alone has no colour, and a broken border. */
@@ -38,6 +39,7 @@ export function BiteCard({ input, bite, onAim, children }: Props): ReactElement 
           <Text
             testID="bite-index"
             size="giant"
+            style={bite.index === 100 && THREE_DIGITS}
             strong={!!bite.hour}
             tone={tone}
             maxFontSizeMultiplier={1}
@@ -62,7 +64,7 @@ export function BiteCard({ input, bite, onAim, children }: Props): ReactElement 
               strong={unsafe || !bite.hour}
               tone={unsafe ? 'alarm' : 'slate'}
             >
-              {unsafe ? 'but unsafe now' : bite.hour ? 'bite now' : 'by moon and season'}
+              {unsafe ? 'but unsafe' : bite.hour ? 'bite now' : 'by moon and season'}
             </Text>
           </View>
           <Select

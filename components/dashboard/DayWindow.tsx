@@ -6,7 +6,7 @@ import { useServices } from '@/context/useServices';
 import { useTarget } from '@/context/useTarget';
 import { useTimelineInput } from '@/context/useTimelineInput';
 import { adviseDay } from '@/utils/bite/advice';
-import { hazardCautions } from '@/utils/bite/cautions';
+import { hazardCautions, thunderGapText } from '@/utils/bite/cautions';
 import type { Point } from '@/utils/geography';
 import type { CalendarDate } from '@/utils/time';
 import { weatherCaveat } from '@/utils/weather/status';
@@ -29,14 +29,17 @@ export function DayWindow({
   const day = adviseDay({ ...input, species }, date);
   if (!day) return null;
   const caveat = weatherCaveat({ ...input, place, sample }, formats.units);
+  const smallPrint = [caveat && `By ${caveat}.`, thunderGapText(input.snapshot, input.now)]
+    .filter(Boolean)
+    .join(' ');
   return (
     <View className="gap-2">
       <View>
         <Heading>Best for {species.name}</Heading>
         <WindowHeadline testID="day-window" advice={day} />
-        {caveat && (
+        {!!smallPrint && (
           <Text size="small" tone="slate">
-            By {caveat}.
+            {smallPrint}
           </Text>
         )}
       </View>

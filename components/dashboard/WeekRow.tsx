@@ -35,7 +35,7 @@ export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
       testID="week-day"
       role="button"
       onPress={onPress}
-      className={`-mx-3 min-h-12 flex-row items-center gap-2 border-t border-ink/20 py-1.5 pl-3 pr-2 active:opacity-60 ${best ? 'bg-white' : ''}`}
+      className={`-mx-3 min-h-12 flex-row items-center gap-2 border-t border-ink/20 px-3 py-1.5 min-[380px]:pr-2 active:opacity-60 ${best ? 'bg-white' : ''}`}
     >
       <View className="min-w-12">
         <Text strong>{weekdayText(day, now)}</Text>
@@ -74,7 +74,9 @@ export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
           )}
         </View>
       )}
-      <Icon name="chevron-forward" size={16} />
+      <View className="hidden min-[380px]:flex">
+        <Icon name="chevron-forward" size={16} />
+      </View>
     </Tappable>
   );
 }

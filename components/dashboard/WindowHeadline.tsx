@@ -19,9 +19,14 @@ export function WindowHeadline({ advice, lead, testID }: Props): ReactElement {
   const { window, hasWeather } = advice;
   const text = windowText(advice, useFormats());
   return (
-    <View testID={testID} className="flex-row flex-wrap items-baseline gap-x-2">
+    <View testID={testID} className="flex-row flex-wrap items-baseline gap-x-0.5">
+      {window && lead && (
+        <Text size="large" strong>
+          {lead}{' '}
+        </Text>
+      )}
       <Text size="large" strong tone={advice.whyNone === 'unsafe' ? 'alarm' : 'ink'}>
-        {window && lead ? `${lead} ${text}` : text}{' '}
+        {text}{' '}
       </Text>
       {window && (
         <Text size="small" strong tone={hasWeather ? GRADE_TONES[gradeOf(window.index)] : 'slate'}>

@@ -100,7 +100,7 @@ for (const viewport of [
         /Thunder 07:00–10:00/,
         /Strong wind 07:00–10:00/,
       ]);
-      await expect(app.id('bite-basis')).toHaveText('but unsafe now');
+      await expect(app.id('bite-basis')).toHaveText('but unsafe');
       await firstScreen(app, 'advice-storm');
       await app.id('forecast-caution').first().tap();
       await expect(app.id('forecast-caution').last()).toContainText('gusts up to 21.0 m/s');
@@ -244,6 +244,25 @@ test('a term is explained on a tap, and a catch can be logged', async ({ app }) 
   await app.button('Close').tap();
   await app.button('Log catch').tap();
   await expect(app.id('catch-save')).toBeVisible();
+});
+
+test.describe('in the polar night, on a far clock and a small phone', () => {
+  test.use({
+    timezoneId: 'Asia/Tokyo',
+    geolocation: { latitude: 78.2, longitude: 15.6 },
+    viewport: { width: 320, height: 568 },
+  });
+
+  test('a perfect index fits, the window is at midday, and the clock is named', async ({ app }) => {
+    // A full moon, in a month that scores 1 for cod.
+    await open(app, Date.parse('2026-11-24T14:50Z'), () => ({ temperature_2m: 2 }));
+    await expect(app.id('bite-advice')).toContainText(/(08|09|1[0-3]):00–/);
+    await app.id('species-picker').selectOption('cod');
+    await expect(app.id('bite-index')).toHaveText('100');
+    await expect(app.id('glance-sun')).toHaveText(/Sun stays\s*Down/);
+    await expect(app.id('clock-note')).toContainText('Asia/Tokyo');
+    await look(app, 'advice-polar');
+  });
 });
 
 test.describe('in a zone on the half hour', () => {

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { Formats } from '../formats';
 import { capitalised } from '../text';
-import { clockText, DAY, HOUR, relativeDayText, spanText, type Span } from '../time';
+import { clockText, DAY, HOUR, spanText, type Span } from '../time';
 import { measureText, windSpeedText } from '../units';
 import type { WeatherHour, WeatherSnapshot } from '../weather/snapshot';
 import { HAZARD_NAMES } from './adviceText';
@@ -33,7 +33,7 @@ function whenText(span: Span, within: number, formats: Formats): string {
     `${isSameDay(time, within) ? '' : format(time, 'EEE ')}${clockText(time, formats)}`;
   if (span.end - span.start >= DAY || !(span.start >= within || isSameDay(span.start, within)))
     return span.start <= within ? `until ${at(span.end)}` : `${at(span.start)} to ${at(span.end)}`;
-  const day = isSameDay(span.start, within) ? '' : `${relativeDayText(span.start, within)} `;
+  const day = isSameDay(span.start, within) ? '' : format(span.start, 'EEE ');
   return day + spanText(span, formats);
 }
 

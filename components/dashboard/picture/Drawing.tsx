@@ -3,7 +3,7 @@ import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg
 import { useFormats } from '@/context/useFormats';
 import type { Picture } from '@/utils/bite/picture';
 import { clamp } from '@/utils/numbers';
-import { hourLabel, type Span } from '@/utils/time';
+import { clockText, HOUR, hourLabel, type Span } from '@/utils/time';
 import { FONTS, palette } from '../../theme';
 import { curvePath, FLOOR, HEIGHT, LEFT, PERIODS, TOP, type Frame } from './frame';
 import { Major, Minor, Night, Unsafe, type Box } from './marks';
@@ -13,6 +13,7 @@ type Props = {
   frame: Frame;
   window: Span | null;
   now: number;
+  /** The middle of the hour under the finger. */
   touched: { time: number; index: number } | null;
 };
 
@@ -66,7 +67,7 @@ export function Drawing({ picture, frame, window, now, touched }: Props): ReactE
           strokeWidth={2}
         />
       )}
-      {bestAt !== null && (
+      {!touched && bestAt !== null && (
         <SvgText {...STRONG} x={bestAt} y={TOP - 5} fill={palette.moss}>
           Best
         </SvgText>
@@ -81,7 +82,7 @@ export function Drawing({ picture, frame, window, now, touched }: Props): ReactE
             stroke={palette.ink}
             strokeDasharray="2 2"
           />
-          {(bestAt === null || Math.abs(bestAt - nowAt) > ROOM - 4) && (
+          {!touched && (bestAt === null || Math.abs(bestAt - nowAt) > ROOM - 4) && (
             <SvgText {...STRONG} x={inside(nowAt)} y={TOP - 5}>
               Now
             </SvgText>
@@ -122,6 +123,14 @@ export function Drawing({ picture, frame, window, now, touched }: Props): ReactE
       ))}
       {touched && (
         <>
+          <SvgText
+            {...STRONG}
+            x={clamp(x(touched.time), LEFT + 20, width - 44)}
+            y={TOP - 5}
+            fill={palette.ink}
+          >
+            {`${clockText(touched.time - HOUR / 2, formats)} · ${touched.index}`}
+          </SvgText>
           <Line
             x1={x(touched.time)}
             x2={x(touched.time)}
