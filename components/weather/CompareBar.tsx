@@ -79,8 +79,7 @@ export function CompareBar({ spots, comparison, overLimit, onUntickAll }: Props)
                 testID="compare-run"
                 kind={weather ? 'plain' : 'main'}
                 className="flex-1"
-                icon={weather ? 'refresh' : undefined}
-                label={weather ? 'Refresh' : `Compare ${counted(spots.length, 'spot')}`}
+                label={weather ? 'Compare again' : `Compare ${counted(spots.length, 'spot')}`}
                 disabled={spots.length === 0}
                 onPress={() => comparison.run(spots)}
               />

@@ -25,7 +25,7 @@ import { Text } from '../Text';
 import { rowTimeText } from './rowTimeText';
 import { SkyIcon } from './SkyIcon';
 
-const WIDTHS = [1.25, 1.15, 1.7, 1.3, 0.85].map((flex) => ({ flex }));
+const WIDTHS = [1.25, 1.25, 1.7, 1.3, 0.8].map((flex) => ({ flex }));
 const CELL = { size: 'small', maxFontSizeMultiplier: 1.1, numberOfLines: 1 } as const;
 
 type Write = (value: number) => string;
@@ -108,14 +108,14 @@ export function HourRow({ hour, change, night, formats }: Props): ReactElement {
         </Text>
       </View>
       <View style={WIDTHS[2]} className="items-end">
-        <Text {...CELL}>{shown(hour.pressureHpa, (hpa) => pressureAmount(hpa, formats))}</Text>
+        <View className="flex-row items-center gap-0.5">
+          {sharp && <Icon name="warning" size={13} tone="alarm" />}
+          <Text {...CELL}>{shown(hour.pressureHpa, (hpa) => pressureAmount(hpa, formats))}</Text>
+        </View>
         {change && (
-          <View className="flex-row items-center gap-0.5">
-            {sharp && <Icon name="warning" size={11} tone="alarm" />}
-            <Text {...CELL} size="tiny" strong={sharp} tone={sharp ? 'alarm' : 'slate'}>
-              {pressureChangeAmount(change.hpa, formats)} in 3 h
-            </Text>
-          </View>
+          <Text {...CELL} size="tiny" strong={sharp} tone={sharp ? 'alarm' : 'slate'}>
+            {pressureChangeAmount(change.hpa, formats)} / 3 h
+          </Text>
         )}
       </View>
       <View style={WIDTHS[3]} className="items-end">

@@ -145,7 +145,7 @@ for (const viewport of SIZES) {
         await expect(app.id('pressure-banner')).toContainText(/0.12 inHg.*2:00\sAM/);
         await expect(app.id('clock-note')).toContainText('America/Chicago');
         await expect(app.id('weather-row').first()).toContainText(
-          /1am.*57°30.000.00 in 3 h.*9gust 16/,
+          /1am.*57°30.000.00 \/ 3 h.*9gust 16/,
         );
         await expect(app.id('pressure-chart')).toContainText(/inHg.*29\.\d\d/);
         await look(app, 'weather-us');
