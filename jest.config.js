@@ -1,7 +1,7 @@
 const fakes = require('./tests/device/modules.json');
 
 const UNCOMPILED =
-  '(jest-)?react-native|@react-native|@?expo|@react-navigation|@shopify|@noble|nativewind|supercluster|kdbush|suncalc|txml|entities|@exodus';
+  '(jest-)?react-native|@react-native|@?expo|@react-navigation|@shopify|@noble|nativewind|supercluster|kdbush|suncalc|txml|entities|@exodus|yoga-layout';
 
 const project = (displayName, platform, folders, moreFakes) => ({
   displayName,
@@ -29,7 +29,7 @@ const project = (displayName, platform, folders, moreFakes) => ({
 });
 
 const phone = (platform) => ({
-  ...project(platform, platform, ['app']),
+  ...project(platform, platform, ['app', 'layout']),
   preset: `jest-expo/${platform}`,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeViews.ts'],
 });

@@ -52,6 +52,8 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>): React
     ),
     tabBarActiveBackgroundColor: palette.sand,
     tabBarInactiveTintColor: palette.slate,
+    // The bar's height is fixed. iOS shows a large label on a long press instead.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
     tabBarStyle: { height: 58 + bottom, backgroundColor: palette.white, borderTopWidth: 2 },
