@@ -5,7 +5,11 @@ import { StyleSheet } from 'react-native';
 import { FONTS } from '@/components/theme';
 
 const nunito = (weight) =>
-  parse(new Uint8Array(readFileSync(`node_modules/@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`)).buffer);
+  parse(
+    new Uint8Array(
+      readFileSync(`node_modules/@expo-google-fonts/nunito/${weight}/Nunito_${weight}.ttf`),
+    ).buffer,
+  );
 
 const FACES = { [FONTS.body]: nunito('500Medium'), [FONTS.strong]: nunito('800ExtraBold') };
 

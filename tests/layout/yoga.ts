@@ -4,6 +4,7 @@ import {
   Align,
   Display,
   Edge,
+  Errata,
   FlexDirection,
   Gutter,
   Justify,
@@ -15,8 +16,15 @@ import {
 } from 'yoga-layout/load';
 import { measurer, textStyle } from './text';
 
-let Yoga;
-export const startYoga = async () => void (Yoga = await loadYoga());
+let Yoga, config;
+
+export async function startYoga() {
+  Yoga = await loadYoga();
+  config = Yoga.Config.create();
+  // As React Native has it, but with no rounding to pixels.
+  config.setErrata(Errata.All);
+  config.setPointScaleFactor(0);
+}
 
 const pascal = (value) => value.replace(/(?:^|-)(\w)/g, (_, letter) => letter.toUpperCase());
 
@@ -78,7 +86,7 @@ const isCovered = ({ type, props }) =>
   StyleSheet.flatten(props.style)?.visibility === 'hidden';
 
 function build(view, parent, fontScale) {
-  const node = Yoga.Node.create();
+  const node = Yoga.Node.create(config);
   const style = StyleSheet.flatten([builtInStyle(view, parent), view.props.style]);
   applyStyle(node, style);
   const box = { view, node, style, children: [] };
