@@ -1,22 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { device, filesOnDevice, onDevice } from '../device/state';
-
-const expo = (args, env = {}, cwd = '.') =>
-  execFileSync(process.execPath, [resolve('node_modules/expo/bin/cli'), ...args], {
-    cwd,
-    encoding: 'utf8',
-    stdio: 'pipe',
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DOTENV: '1',
-      GOOGLE_MAPS_ANDROID_KEY: '',
-      ...env,
-    },
-  });
+import { expo } from '../support/expo';
 
 const introspect = (env) => JSON.parse(expo(['config', '--type', 'introspect', '--json'], env));
 const shortName = (name) => name.replace('android.permission.', '');
