@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useFormats } from '@/context/useFormats';
 import { calendarDays } from '@/utils/astronomy';
 import { moonText } from '@/utils/bite/readings';
@@ -10,7 +11,7 @@ import { Button } from '../Button';
 import { ClockNote } from '../ClockNote';
 import { DayWindow } from '../dashboard/DayWindow';
 import { Fact } from '../Fact';
-import { Fishes } from '../Icon';
+import { Fishes, Icon } from '../Icon';
 import { MoonIcon } from '../MoonIcon';
 import { Sheet } from '../Sheet';
 import { Heading, Text } from '../Text';
@@ -51,9 +52,14 @@ export function DaySheet({ place, placeName, date, plans, onPlan, onClose }: Pro
       ))}
       {place && (
         <>
-          <Heading testID="day-place" className={plans.length > 0 ? 'pt-2' : ''}>
-            {placeName}
-          </Heading>
+          <View
+            className={`flex-row items-center gap-1 ${plans.length > 0 ? 'border-t border-ink/20 pt-2' : ''}`}
+          >
+            <Icon name="location" size={18} />
+            <Text testID="day-place" role="heading" aria-level={2} strong className="flex-1">
+              {placeName}
+            </Text>
+          </View>
           <ClockNote place={place} />
           <DayWindow place={place} date={date} />
           <Fact

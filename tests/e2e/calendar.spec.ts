@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { SMALL_PHONE } from '../support/browser';
 import { weatherReply } from '../support/replies';
 import { json } from '../support/server';
 import { expect, test } from './app';
+import { look } from './look';
 
 test('check 7: ten weeks ahead, a new-moon day lists its periods and rates at least 2, offline', async ({
   app,
@@ -44,6 +46,27 @@ test('a plan is added, moved, shown at its spot, and deleted', async ({ app }) =
   await expect(app.text('None yet')).toBeVisible();
 });
 
+test('once location is withdrawn, the calendar keeps its plans', async ({ app, context }) => {
+  await app.page.setViewportSize(SMALL_PHONE);
+  await app.start('2027-01-06T10:00Z');
+  await app.tap('tab-calendar');
+  await app.tap('plans-open');
+  await look(app, 'plans-empty');
+  await app.button('Add a plan').click();
+  await app.fill({ 'plan-note': 'Boat at six' });
+  await app.tap('plan-save');
+  await expect(app.id('coming-plan')).toContainText('Wed 6 Jan 2027');
+
+  await context.clearPermissions();
+  await app.restart();
+  await app.tap('tab-calendar');
+  await expect(app.text('The ratings and times need a place.')).toBeVisible();
+  await look(app, 'calendar-no-place');
+  await app.tap('day-2027-01-06');
+  await expect(app.id('plan-row')).toContainText('Boat at six');
+  await look(app, 'day-no-place');
+});
+
 test.describe('in Warsaw', () => {
   test.use({
     timezoneId: 'Europe/Warsaw',
@@ -65,6 +88,7 @@ test.describe('in Warsaw', () => {
     await expect(app.id('day-predator')).toContainText('Pike');
     await expect(app.id('day-whitefish')).toContainText('Roach');
     await expect(app.id('clock-note')).toHaveCount(0);
+    await look(app, 'day-window');
 
     await app.tap('plan-add');
     await app.fill({ 'plan-note': 'Trout', 'plan-date': '2072-03-09' });
@@ -76,6 +100,7 @@ test.describe('in Warsaw', () => {
     await expect(app.id('plan-row')).toBeInViewport({ ratio: 1 });
     await expect(app.id('plan-periods')).toContainText(/Major there00:\d\d–02:\d\d/);
     await expect(app.id('plan-periods')).toContainText('this device’s clock (Europe/Warsaw)');
+    await look(app, 'day-far-plan');
   });
 });
 
