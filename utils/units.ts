@@ -82,7 +82,7 @@ export const windSpeedText = (speedMs: number, units: Units): string =>
   `${windAmount(speedMs, units)} ${unitSymbol('wind', units)}`;
 
 /** A drizzle too slight for the last digit is "<0.01", never "0". */
-export function rainAmount(mm: number, units: Units): string {
+function rainAmount(mm: number, units: Units): string {
   const amount = amountText(mm, 'rain', units);
   return mm > 0 && amount === '0' ? `<${1 / 10 ** SCALES.rain[units].decimals}` : amount;
 }
