@@ -27,13 +27,11 @@ export function Notice({
   const [open, setOpen] = useState(false);
   if (!text) return null;
   const tone = alarm ? 'alarm' : 'ink';
+  const icon = alarm ? 'warning' : 'information-circle';
   const line = (
-    <>
-      <Icon name={alarm ? 'warning' : 'information-circle'} size={20} tone={tone} />
-      <Text size="small" tone={tone} className="flex-1">
-        {text}
-      </Text>
-    </>
+    <Text size="small" tone={tone} className="flex-1">
+      {text}
+    </Text>
   );
   return (
     <View
@@ -47,13 +45,14 @@ export function Notice({
           role="button"
           aria-expanded={open}
           onPress={() => setOpen(!open)}
-          className="-m-3 min-h-11 flex-row items-center gap-2 px-2 py-1 active:opacity-60"
+          className="-m-3 min-h-11 flex-row items-center gap-1 py-1 pl-3 pr-2 active:opacity-60"
         >
           {line}
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} tone={tone} />
+          <Icon name={open ? 'chevron-up' : icon} size={20} tone={tone} />
         </Tappable>
       ) : (
         <View className="flex-row gap-2">
+          <Icon name={icon} size={20} tone={tone} />
           {line}
           {onDismiss && <Button iconOnly icon="close" label="Dismiss" onPress={onDismiss} />}
         </View>
