@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Covered } from '@/components/Covered';
 import { navigationTheme } from '@/components/theme';
 import { useCoreServices } from '@/context/useCoreServices';
 import { useLockState } from '@/context/useLockState';
@@ -11,10 +13,8 @@ import { TargetSpecies } from '@/context/useTarget';
 import LaunchFailure from './LaunchFailure';
 import MainNavigator from './MainNavigator';
 import OnboardingNavigator from './onboarding/OnboardingNavigator';
-import Upgrade from './Upgrade';
 import Restore from './Restore';
-import { View } from 'react-native';
-import { Covered } from '@/components/Covered';
+import Upgrade from './Upgrade';
 
 /** A browser keeps page titles in its history, so a spot's name must never become one. */
 const TITLE = { formatter: () => 'Fishing Assistant' };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { Button } from '@/components/Button';
 import { Empty } from '@/components/Empty';
 import { Notice } from '@/components/Notice';
@@ -9,7 +10,6 @@ import { useCoreServices } from '@/context/useCoreServices';
 import { useTask } from '@/context/useTask';
 import type { StartupFailure } from '@/services/startup';
 import { counted } from '@/utils/text';
-import { RestoreButton } from '@/components/backup/RestoreButton';
 
 export default function LaunchFailure({ text, hopeless, attempts }: StartupFailure): ReactElement {
   const { startup } = useCoreServices();

@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
+import { ChosenBackup } from './backup/chosenBackup';
 import { Clock } from './clock';
 import { Locale } from './locale/locale';
 import { Lock } from './lock/lock';
 import { Preferences } from './preferences';
 import { Startup } from './startup';
-import { ChosenBackup } from './backup/chosenBackup';
 
 /** The services that work before the data is unlocked. */
 export type CoreServices = {

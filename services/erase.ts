@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { errorText, UserError } from '@/utils/errors';
 import { sweepTemporary } from './files/temporary';
 import type { Preferences } from './preferences';
-import { destroyKey } from './storage/keystore';
-import { destroyFiles } from './storage/vault';
 import { CACHE_NAME } from './storage/cacheFile';
 import { removeDatabase } from './storage/databaseFiles';
+import { destroyKey } from './storage/keystore';
 import { forgetSlots, markSpare, SLOTS, type Slot } from './storage/slots';
+import { destroyFiles } from './storage/vault';
 
 /** Set during an erase, so that an interrupted one finishes at the next start. */
 const FLAG = 'erasing';

@@ -1,7 +1,9 @@
 import type { Viewport } from '@/utils/map/viewport';
+import { Backups } from './backup/backups';
 import { sweepTemporary } from './files/temporary';
 import { CatchDrafts } from './photos/drafts';
 import { Photos } from './photos/photos';
+import { Preferences } from './preferences';
 import { Catches } from './records/catches';
 import { Favourites } from './records/favourites';
 import { Plans } from './records/plans';
@@ -12,8 +14,6 @@ import type { OpenOptions } from './storage/unlock';
 import { openVault, type Vault } from './storage/vault';
 import { Undo } from './undo';
 import { openForecast, type ForecastServices } from './weather/services';
-import { Backups } from './backup/backups';
-import { Preferences } from './preferences';
 
 /** The services that work on the angler's data, once it is unlocked. */
 export type Services = ForecastServices & {
@@ -38,7 +38,7 @@ export async function servicesOf(vault: Vault, preferences: Preferences): Promis
   const { privateValues } = vault;
   const photos = new Photos(vault);
   const catchDrafts = new CatchDrafts(privateValues, photos);
-  const [spots, catches] = [new Spots(vault), new Catches(vault, photos)];
+  const [spots, catches, plans] = [new Spots(vault), new Catches(vault, photos), new Plans(vault)];
   const undo = new Undo();
   const backups = new Backups(vault, photos, preferences);
 
@@ -51,12 +51,16 @@ export async function servicesOf(vault: Vault, preferences: Preferences): Promis
   }
   const forecast = await openForecast(vault);
 
+  async function loadAll(): Promise<void> {
+    for (const records of [spots, catches, plans]) await records.load();
+    await photos.sweep();
+  }
   let preloading: Promise<void> | undefined;
   return {
     ...forecast,
     spots,
     catches,
-    plans: new Plans(vault),
+    plans,
     favourites: new Favourites(vault.favourites),
     photos,
     catchDrafts,
@@ -67,11 +71,7 @@ export async function servicesOf(vault: Vault, preferences: Preferences): Promis
       keep: (view) => privateValues.note('mapView', view),
     },
     privateValues: new Records<ValueRow>(privateValues.rows),
-    preload: () =>
-      (preloading ??= spots
-        .load()
-        .then(catches.load)
-        .then(() => photos.sweep())),
+    preload: () => (preloading ??= loadAll()),
     async close() {
       undo.clear();
       await forecast.close();

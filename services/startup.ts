@@ -1,18 +1,18 @@
+import type { Counts } from '@/utils/backup/contents';
 import { errorText } from '@/utils/errors';
 import type { Progress } from '@/utils/progress';
-import { clearSpare, eraseEverything, noteErasing, wasErasing } from './erase';
-import type { Lock } from './lock/lock';
-import type { Preferences } from './preferences';
-import { openServices, type Services } from './services';
-import { Unreadable } from './storage/failures';
-import { Store } from './store';
-import { activate, markSpare, readSlots } from './storage/slots';
-import { openVault } from './storage/vault';
 import { Backups } from './backup/backups';
 import type { Backup } from './backup/readBackup';
 import type { Control } from './control';
+import { clearSpare, eraseEverything, noteErasing, wasErasing } from './erase';
+import type { Lock } from './lock/lock';
 import { Photos } from './photos/photos';
-import type { Counts } from '@/utils/backup/contents';
+import type { Preferences } from './preferences';
+import { openServices, type Services } from './services';
+import { Unreadable } from './storage/failures';
+import { activate, markSpare, readSlots } from './storage/slots';
+import { openVault } from './storage/vault';
+import { Store } from './store';
 
 export type StartupFailure = {
   text: string;

@@ -1,5 +1,6 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { Button } from '@/components/Button';
 import { CatchFilters } from '@/components/catches/CatchFilters';
 import { CatchRow } from '@/components/catches/CatchRow';
@@ -32,7 +33,7 @@ export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
 
   const header = (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           testID="catch-add"
           kind="main"
@@ -49,6 +50,7 @@ export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
         />
       </View>
       <LoadState records={catches} many="catches" />
+      <BackupReminder onBackUp={() => navigation.navigate('Backup')} />
       {any && (
         <>
           <CatchFilters catches={catches.items} filter={filter} onChange={setChosen} />

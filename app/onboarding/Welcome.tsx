@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import emblem from '@/assets/images/emblem.png';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
@@ -12,7 +13,6 @@ import { Text } from '@/components/Text';
 import { useCoreServices } from '@/context/useCoreServices';
 import { useTask } from '@/context/useTask';
 import type { OnboardingRoutes } from '../routes';
-import { RestoreButton } from '@/components/backup/RestoreButton';
 
 export default function Welcome({
   navigation,

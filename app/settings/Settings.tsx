@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackupRows } from '@/components/backup/BackupRows';
 import { Chips } from '@/components/Chips';
 import { Labelled } from '@/components/Field';
 import { Notice } from '@/components/Notice';
@@ -9,18 +10,21 @@ import { Group, LinkRow } from '@/components/settings/Group';
 import { LockRow } from '@/components/settings/LockRow';
 import { Text } from '@/components/Text';
 import { useCoreServices } from '@/context/useCoreServices';
+import { useNow } from '@/context/useNow';
 import { usePreferences } from '@/context/usePreferences';
+import { useSpeciesChoices } from '@/context/useSpeciesChoices';
 import { useTask } from '@/context/useTask';
-import type { Settings as Choices } from '@/utils/settings';
 import { choicesOf } from '@/utils/choices';
-import { SPECIES_CHOICES } from '@/utils/content/species';
+import type { Settings as Choices } from '@/utils/settings';
 import { measureText } from '@/utils/units';
+import { waterDateText } from '@/utils/weather/water';
 import type { ScreenProps } from '../routes';
-import { BackupRows } from '@/components/backup/BackupRows';
 
 export default function Settings({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { preferences } = useCoreServices();
-  const { units, pxPerMm, defaultSpeciesId, manualWaterTempC } = usePreferences();
+  const { units, pxPerMm, defaultSpeciesId, manualWaterTempC, manualWaterSetAt } = usePreferences();
+  const now = useNow();
+  const species = useSpeciesChoices();
   const task = useTask();
   const change = (choices: Partial<Choices>): void => task.run(() => preferences.change(choices));
 
@@ -47,7 +51,7 @@ export default function Settings({ navigation }: ScreenProps<'Settings'>): React
           <Select
             testID="default-species"
             label="Default species"
-            choices={SPECIES_CHOICES}
+            choices={species}
             value={defaultSpeciesId}
             onChange={(id) => change({ defaultSpeciesId: id, targetSpeciesId: null })}
           />
@@ -57,7 +61,7 @@ export default function Settings({ navigation }: ScreenProps<'Settings'>): React
           value={
             manualWaterTempC === null
               ? 'Not set'
-              : measureText(manualWaterTempC, 'temperature', units)
+              : `${measureText(manualWaterTempC, 'temperature', units)}, set ${waterDateText(manualWaterSetAt, now)}`
           }
           onPress={() => navigation.navigate('Water')}
         />

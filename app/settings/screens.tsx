@@ -1,6 +1,6 @@
 import { Stack } from '../stack';
-import Settings from './Settings';
 import Backup from './Backup';
+import Settings from './Settings';
 
 export type SettingsRoutes = { Settings: undefined; Backup: undefined };
 

@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServices } from '@/context/useServices';
 import { Icon } from '../Icon';
@@ -8,10 +8,9 @@ import { Text } from '../Text';
 import { useOpenBackup } from './useOpenBackup';
 
 export function BackupReminder({ onBackUp }: { onBackUp: () => void }): ReactElement | null {
-  const { backups, spots, plans } = useServices();
+  const { backups } = useServices();
   const due = useSyncExternalStore(backups.subscribe, backups.isReminderDue);
   const task = useOpenBackup(onBackUp);
-  useEffect(() => void spots.load().then(plans.load), [spots, plans]);
   if (!due) return null;
 
   return (

@@ -3,10 +3,10 @@ import { settingsToRestore, winners } from '@/utils/backup/merge';
 import { step, type Control } from '../control';
 import type { Photos } from '../photos/photos';
 import type { Preferences } from '../preferences';
-import type { Vault } from '../storage/vault';
-import type { Backup } from './readBackup';
 import { withLiveSpot } from '../records/links';
 import type { Edit } from '../storage/commit';
+import type { Vault } from '../storage/vault';
+import type { Backup } from './readBackup';
 import { countSince } from './unsaved';
 
 function changesFrom({ records }: Backup, vault: Vault): BackupRecords {

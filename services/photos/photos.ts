@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { UserError } from '@/utils/errors';
+import type { OnProgress } from '@/utils/progress';
 import type { Vault } from '../storage/vault';
 import { toPlainJpeg, type Original } from './picker';
-import type { OnProgress } from '@/utils/progress';
 
 /** The photos of catches. They are readable only in memory. */
 export class Photos {

@@ -1,8 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { UserError } from '@/utils/errors';
 import { discardTemporary, readTemporary } from '../files/temporary';
-import { Platform } from 'react-native';
 
 export type PhotoSource = 'camera' | 'gallery';
 

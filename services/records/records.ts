@@ -1,9 +1,9 @@
+import * as v from 'valibot';
 import { UserError } from '@/utils/errors';
 import type { Collection, Listing } from '../storage/collection';
 import type { Edit } from '../storage/commit';
 import type { Stored } from '../storage/pages';
 import type { Readable } from '../store';
-import * as v from 'valibot';
 
 export type { Listing };
 

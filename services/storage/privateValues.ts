@@ -1,8 +1,8 @@
 import type { CatchDraft } from '@/utils/forms/catch';
 import type { Fix, Point } from '@/utils/geography';
 import type { Viewport } from '@/utils/map/viewport';
-import type { Bookmark, Collection } from './collection';
 import type { Settings } from '@/utils/settings';
+import type { Bookmark, Collection } from './collection';
 import type { Edit } from './commit';
 
 /** What the user asked the forecast to follow. */

@@ -14,8 +14,8 @@ import type { Stored } from './pages';
 import { PageTable, TABLES } from './pageTable';
 import { PhotoFiles } from './photoFiles';
 import { PrivateValues, type ValueRow } from './privateValues';
-import { checkKey, readStoredKey, unlock, type OpenOptions } from './unlock';
 import { SLOTS, type Slot } from './slots';
+import { checkKey, readStoredKey, unlock, type OpenOptions } from './unlock';
 
 /** Everything that is stored encrypted. Views reach it only through the services. */
 export type Vault = {

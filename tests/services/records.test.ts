@@ -1,3 +1,4 @@
+import { Preferences } from '@/services/preferences';
 import { servicesOf } from '@/services/services';
 import { openVault } from '@/services/storage/vault';
 import { errorText } from '@/utils/errors';
@@ -5,7 +6,6 @@ import { takePhoto } from '../device/camera';
 import { fillDisk, rawSql } from '../device/sqlite';
 import { aCatch, aPlan, aSpot } from '../support/records';
 import { contents, restarted } from '../support/vault';
-import { Preferences } from '@/services/preferences';
 
 let vault, services;
 
