@@ -30,7 +30,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
     useSpotMap(shown, trip);
   // The list stays until the next save or trip, which the map then shows.
   const [list, setList] = useState<{ shown: typeof shown; trip: typeof trip } | null>(null);
-  const listing = list !== null && list.shown === shown && list.trip === trip;
+  const listing = list !== null && list.shown === shown && (!trip || list.trip === trip);
   const marking = useMark(({ id }) => navigation.setParams({ show: { ids: [id] } }));
   const focused = useIsFocused();
   useEffect(() => (focused ? locator.watch() : undefined), [focused, locator]);
@@ -61,7 +61,7 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
 
   return (
     <View className="flex-1">
-      {target && focused && <GoToPanel spot={target} onStop={() => destination.stop()} />}
+      {target && <GoToPanel spot={target} onStop={() => destination.stop()} />}
       {listing ? (
         <MySpots
           header={messages}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -82,7 +83,7 @@ function Way({ spot, fix }: { spot: Spot; fix: Fix }): ReactElement {
   const now = useNow();
   const { approximate } = usePosition();
   const present = useIsPresent(fix);
-  const way = guidanceTo(spot, fix, present, useCompass());
+  const way = guidanceTo(spot, fix, present, useCompass(useIsFocused()));
   useArrivalBuzz(way.stage);
 
   const there = way.stage === 'there';
@@ -129,12 +130,18 @@ function Way({ spot, fix }: { spot: Spot; fix: Fix }): ReactElement {
   );
 }
 
-/** The way to a spot. While it is mounted the screen stays awake and the compass runs. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** The way to a spot. While it is in view the screen stays awake and the compass runs. */
 export function GoToPanel({ spot, onStop }: { spot: Spot; onStop: () => void }): ReactElement {
   const { fix, failure } = usePosition();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const focused = useIsFocused();
   return (
     <View testID="goto" className="gap-1 border-t-2 border-ink bg-sand px-3 py-2">
+      {focused && <KeepAwake />}
       {fix ? (
         <Way key={spot.id} spot={spot} fix={fix} />
       ) : (

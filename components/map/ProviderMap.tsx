@@ -100,6 +100,7 @@ export function ProviderMap({
       onMapReady={onMapReady}
       onMapLoaded={onLoaded}
       onPanDrag={onDrag}
+      onDoublePress={onDrag}
       onRegionChange={onMove}
       onRegionChangeComplete={(region) =>
         ready && onViewChange(fromRegion(region, size, CENTRE), true)

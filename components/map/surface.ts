@@ -13,7 +13,7 @@ export type SurfaceProps = {
   fixIsPresent: boolean;
   /** Where the line from the fix leads. */
   target: Point | null;
-  /** A finger has begun to move the map. */
+  /** The user has begun to move the map by hand. */
   onDrag: () => void;
   /** `settled` is false while a finger is still moving the map. */
   onViewChange: (view: Viewport, settled: boolean) => void;

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/context/useServices';
 import type { Point } from '@/utils/geography';
 import { viewAbove, zoomToSee } from '@/utils/map/guidance';
@@ -11,24 +11,16 @@ import type { MapView } from './useMapView';
 export function useFollow(map: MapView, target: Point | null, cardHeight: number): void {
   const { locator } = useServices();
   const { view, size } = map;
-  const ownZoom = useRef<number | null>(null);
 
   const catchUp = useEffectEvent(() => {
     const { fix } = locator.get();
     if (!fix || !target || !view || !size) return;
-    // A native map settles near the zoom that it was asked for, not on it.
-    if (ownZoom.current !== null && Math.abs(view.zoom - ownZoom.current) > 0.5) {
-      ownZoom.current = Infinity;
-      return map.follow(viewAbove(cardHeight, fix, view.zoom));
-    }
-    ownZoom.current = zoomToSee(target, fix, { ...size, height: size.height - cardHeight });
-    map.follow(viewAbove(cardHeight, fix, ownZoom.current));
+    const free = { ...size, height: size.height - cardHeight };
+    const zoom = map.zoomChosen ? view.zoom : zoomToSee(target, fix, free);
+    map.follow(viewAbove(cardHeight, fix, zoom));
   });
 
   const active = map.following && target !== null && view !== null;
-  useEffect(() => {
-    ownZoom.current = null;
-  }, [active, target]);
   useEffect(() => {
     if (!active) return;
     catchUp();

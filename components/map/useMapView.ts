@@ -9,6 +9,8 @@ export type MapView = Pick<SurfaceProps, 'goal' | 'onViewChange' | 'onDrag'> & {
   size: Size | null;
   /** Whether the map was last sent after the user, and has not been taken elsewhere since. */
   following: boolean;
+  /** Whether the user has pressed a zoom button since the map began to follow. */
+  zoomChosen: boolean;
   setSize: (size: Size) => void;
   moveTo: (view: Viewport) => void;
   /** Like `moveTo`, for a view of the user. Without one, the map stays where it is for now. */
@@ -25,6 +27,7 @@ export function useMapView(
   const [view, setView] = useState<Viewport | null>(null);
   const [goal, setGoal] = useState<Viewport | null>(null);
   const [following, setFollowing] = useState(false);
+  const [zoomChosen, setZoomChosen] = useState(false);
 
   const first = !view && size && opening(size);
   if (first) setView(first);
@@ -44,6 +47,7 @@ export function useMapView(
     goal,
     size,
     following,
+    zoomChosen,
     setSize,
     onViewChange,
     onDrag: () => setFollowing(false),
@@ -53,9 +57,11 @@ export function useMapView(
     },
     follow(next) {
       setFollowing(true);
+      if (!following || !next) setZoomChosen(false);
       if (next) go(next);
     },
     zoomBy(levels) {
+      setZoomChosen(true);
       if (view) go({ ...view, zoom: clamp(view.zoom + levels, MIN_ZOOM, MAX_ZOOM) });
     },
   };

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { TILE } from '@/utils/map/viewport';
 import type { Camera } from './useCamera';
@@ -36,5 +36,11 @@ export function Placed({ frame, x, y, style, ...rest }: PlacedProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'box-none',
+    // Without it a browser paints the layer anew for every frame of a drag.
+    ...Platform.select<object>({ web: { willChange: 'transform' } }),
+  },
 });

@@ -156,6 +156,7 @@ export function useCamera({
   });
 
   function zoomAt(levels: number, at: XY): void {
+    onDrag();
     rebase(levels, fromMiddle(at));
     report(true);
   }
