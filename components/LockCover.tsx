@@ -3,9 +3,9 @@ import { Keyboard, View } from 'react-native';
 import { useCoreServices } from '@/context/useCoreServices';
 import { useLockState } from '@/context/useLockState';
 import { Button } from './Button';
+import { Covered } from './Covered';
 import { Empty } from './Empty';
 import { Notice } from './Notice';
-import { Covered } from './Covered';
 
 /** Hides its children while the app is locked or away. They stay mounted, so a form keeps its text. */
 export function LockCover({ children }: { children: ReactNode }): ReactElement {

@@ -19,12 +19,8 @@ function Species({ catches }: Props): ReactElement {
   return (
     <Card tight title="By species">
       {tallies.map((tally) => (
-        <View
-          key={tally.kind}
-          testID={`stats-species-${tally.longest.species}`}
-          className="flex-row flex-wrap items-baseline justify-between gap-x-3"
-        >
-          <Text strong className="max-w-full">
+        <View key={tally.kind} testID={`stats-species-${tally.longest.species}`}>
+          <Text strong>
             {catchName(tally.longest)} × {tally.count}{' '}
           </Text>
           <Text size="small">{recordText(tally, units)}</Text>

@@ -38,11 +38,12 @@ export function FactorCard({ bite, species, onOpen }: Props): ReactElement {
                   </Text>
                 </View>
                 <View className="items-end">
-                  <Text testID={`score-${id}`} strong={score !== null}>
+                  <Text maxFontSizeMultiplier={1.2} testID={`score-${id}`} strong={score !== null}>
                     {score === null ? 'unknown' : score.toFixed(2)}
                   </Text>
                   <Text
                     testID={`cost-${id}`}
+                    maxFontSizeMultiplier={1.2}
                     size="small"
                     strong={points[i] > 0}
                     tone={points[i] > 0 ? 'amber' : 'slate'}

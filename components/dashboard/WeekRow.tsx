@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormats } from '@/context/useFormats';
 import type { DayAdvice } from '@/utils/bite/advice';
 import { windowText } from '@/utils/bite/adviceText';
-import { hazardCautions } from '@/utils/bite/cautions';
 import { dayWeather, weekdayText } from '@/utils/bite/days';
 import { gradeOf } from '@/utils/bite/forecast';
 import { compassPoint } from '@/utils/geography';
@@ -16,12 +15,17 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { GRADE_TONES } from '../theme';
 import { SkyIcon } from '../weather/SkyIcon';
+import { HazardLines } from './HazardLines';
 
 type Props = { day: DayAdvice; now: number; best: boolean; onPress: () => void };
 
+/** With large text, the times go under the day when they would get less room than this. */
+const TIMES_WIDTH = 110;
+
 export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
   const formats = useFormats();
-  const { window, hazards } = day;
+  const { fontScale } = useWindowDimensions();
+  const { window } = day;
   const { sky, wind } = dayWeather(day);
   const notes = [
     sky && skyOf(sky.weatherCode),
@@ -35,7 +39,7 @@ export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
       testID="week-day"
       role="button"
       onPress={onPress}
-      className={`-mx-3 min-h-12 flex-row items-center gap-2 border-t border-ink/20 px-3 py-1.5 min-[380px]:pr-2 active:opacity-60 ${best ? 'bg-white' : ''}`}
+      className={`-mx-3 min-h-12 flex-row flex-wrap items-center gap-x-2 border-t border-ink/20 px-3 py-1.5 min-[380px]:pr-2 active:opacity-60 ${best ? 'bg-white' : ''}`}
     >
       <View className="min-w-12">
         <Text strong>{weekdayText(day, now)}</Text>
@@ -44,7 +48,7 @@ export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
         </Text>
       </View>
       {sky && <SkyIcon code={sky.weatherCode} night={window?.afterDark} />}
-      <View className="flex-1">
+      <View className="grow" style={{ flexBasis: TIMES_WIDTH * fontScale }}>
         <Text testID="week-window" size={window ? 'body' : 'small'} strong={!!window}>
           {windowText(day, formats)}
         </Text>
@@ -53,14 +57,7 @@ export function WeekRow({ day, now, best, onPress }: Props): ReactElement {
             {capitalised(notes.join(' · '))}
           </Text>
         )}
-        {hazardCautions(hazards, day.span.start, formats).map(({ kind, line }) => (
-          <View key={kind} className="flex-row items-center gap-1">
-            <Icon name="warning" size={14} tone="alarm" />
-            <Text testID="week-hazard" size="tiny" strong tone="alarm" className="shrink">
-              {line}
-            </Text>
-          </View>
-        ))}
+        <HazardLines day={day} size="tiny" testID="week-hazard" />
       </View>
       {window && (
         <View className="items-end">

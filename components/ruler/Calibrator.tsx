@@ -24,7 +24,7 @@ export function Calibrator({ onSaved, leave }: Props): ReactElement {
   const track = (length: number): ReactElement => (
     <>
       <View
-        style={{ height: cardPx }}
+        style={{ height: Math.min(cardPx, length) }}
         className="w-24 justify-center rounded-r-2xl border-2 border-l-0 border-ink bg-white"
       >
         <Text size="small" strong className="text-center">
@@ -53,12 +53,14 @@ export function Calibrator({ onSaved, leave }: Props): ReactElement {
       <View className="flex-row gap-2">
         <Button
           iconOnly
+          repeats
           icon="chevron-up"
           label="A little shorter"
           onPress={() => setCardPx(Math.max(SHORTEST, cardPx - 1))}
         />
         <Button
           iconOnly
+          repeats
           icon="chevron-down"
           label="A little longer"
           onPress={() => setCardPx(cardPx + 1)}

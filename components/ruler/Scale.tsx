@@ -17,7 +17,7 @@ export function Scale({
 }): ReactElement {
   const ticks = rulerTicks(length, pxPerMm, units);
   return (
-    <Svg aria-hidden width={56} height={length + 8}>
+    <Svg aria-hidden width={56} height={length}>
       <Path
         d={ticks.map(({ at, rank }) => `M0 ${at}h${TICK_LENGTHS[rank]}`).join('')}
         stroke={palette.ink}

@@ -4,11 +4,11 @@ import { useFormats } from '@/context/useFormats';
 import { useNow } from '@/context/useNow';
 import { useServices } from '@/context/useServices';
 import { windowText } from '@/utils/bite/adviceText';
-import { hazardCautions } from '@/utils/bite/cautions';
 import { gradeOf } from '@/utils/bite/forecast';
 import { distanceText } from '@/utils/units';
 import type { ComparedSpot } from '@/utils/weather/comparison';
 import { weatherCaveat } from '@/utils/weather/status';
+import { HazardLines } from '../dashboard/HazardLines';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -22,7 +22,6 @@ export function CompareRow({ row, best, onPress }: Props): ReactElement {
   const { sample } = useServices().weather;
   const now = useNow();
   const window = advice?.window;
-  const hazards = advice ? hazardCautions(advice.hazards, advice.span.start, formats) : [];
   const details = [
     distanceM !== null && distanceText(distanceM, formats.units),
     advice && weatherCaveat({ place: spot, snapshot, sample, now }, formats.units),
@@ -46,14 +45,7 @@ export function CompareRow({ row, best, onPress }: Props): ReactElement {
           {advice ? windowText(advice, formats) : 'No weather for this day'}
           {window?.afterDark && ', after dark'}
         </Text>
-        {hazards.map(({ line }) => (
-          <View key={line} className="flex-row items-center gap-1">
-            <Icon name="warning" size={14} tone="alarm" />
-            <Text size="small" strong tone="alarm" className="shrink">
-              {line}
-            </Text>
-          </View>
-        ))}
+        {advice && <HazardLines day={advice} size="small" testID="compare-hazard" />}
         {details.length > 0 && (
           <Text size="small" tone="slate">
             {details.join(' · ')}

@@ -31,15 +31,12 @@ export async function settle(phone) {
 }
 
 function spills(parent) {
-  const { view, style, width, height } = parent;
+  const { view, width, height } = parent;
   const scrolls = view.type === 'RCTScrollView' && (view.props.horizontal ? 'x' : 'y');
   // What is placed absolutely, or with a negative margin, is meant to reach out.
   return parent.children
     .filter(
-      (child) =>
-        child.style.position !== 'absolute' &&
-        !(child.style.margin < 0) &&
-        style.display !== 'none',
+      ({ style }) => style.position !== 'absolute' && !((style.margin ?? style.marginLeft) < 0),
     )
     .flatMap((child) => {
       const across = scrolls === 'x' ? 0 : Math.max(-child.x, child.x + child.width - width);

@@ -83,7 +83,8 @@ function builtInStyle(view, parent) {
 const isCovered = ({ type, props }) =>
   /HeaderConfig$|^Modal$|RefreshControl$/.test(type) ||
   (type === 'RNSScreen' && (props['aria-hidden'] || props.activityState === 0)) ||
-  StyleSheet.flatten(props.style)?.visibility === 'hidden';
+  StyleSheet.flatten(props.style)?.visibility === 'hidden' ||
+  StyleSheet.flatten(props.style)?.display === 'none';
 
 function build(view, parent, fontScale) {
   const node = Yoga.Node.create(config);
