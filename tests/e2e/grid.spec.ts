@@ -1,4 +1,5 @@
 import { expect, test, type App } from './app';
+import { finger } from './touch';
 
 const marker = (app: App) => app.middleOf(app.id('spot-marker'));
 const about = (x, y) => ({ x: expect.closeTo(x, -1.4), y: expect.closeTo(y, -1.4) });
@@ -92,30 +93,29 @@ test('a cluster zooms in, and spots at one point open a list', async ({ app }) =
   await expect(app.id('spot-card')).toContainText('Twin');
 });
 
-test('with touch, the chooser of a stack stays open, and a label selects its marker', async ({
-  app,
-  context,
-}) => {
-  await oneSpot(app);
-  await app.addSpot('Twin', '52.5231, 13.4172');
-  await app.addSpot('Old pier', '52.5262, 13.4061', { 'spot-depth': '3.5' });
-  await app.button('Close card').click();
-  const devtools = await context.newCDPSession(app.page);
-  await devtools.send('Emulation.setTouchEmulationEnabled', { enabled: true });
-  async function touch(target) {
-    await app.settled();
-    const touchPoints = [await app.middleOf(target)];
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
+test.describe('with touch', () => {
+  test.use({ hasTouch: true });
 
-  await touch(app.id('spot-marker').getByText('3.5 m'));
-  await expect(app.id('spot-card')).toContainText('Old pier');
-  await touch(app.button('2 spots'));
-  await expect(app.id('spot-stack')).toBeVisible();
-  await app.settled();
-  await touch(app.id('spot-choice').filter({ hasText: 'Twin' }));
-  await expect(app.id('spot-card')).toContainText('Twin');
+  test('the chooser of a stack stays open, and a label selects its marker', async ({ app }) => {
+    await oneSpot(app);
+    await app.addSpot('Twin', '52.5231, 13.4172');
+    await app.addSpot('Old pier', '52.5262, 13.4061', { 'spot-depth': '3.5' });
+    await app.button('Close card').click();
+    const { tap } = await finger(app);
+    const touch = (target) =>
+      app
+        .settled()
+        .then(() => app.middleOf(target))
+        .then(tap);
+
+    await touch(app.id('spot-marker').getByText('3.5 m'));
+    await expect(app.id('spot-card')).toContainText('Old pier');
+    await touch(app.button('2 spots'));
+    await expect(app.id('spot-stack')).toBeVisible();
+    await app.settled();
+    await touch(app.id('spot-choice').filter({ hasText: 'Twin' }));
+    await expect(app.id('spot-card')).toContainText('Twin');
+  });
 });
 
 test('offline, far zooms have outlines and towns, and a spot’s zoom is the plain grid', async ({
