@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useLockState } from '@/context/useLockState';
 import type { Choice } from '@/utils/choices';
@@ -40,6 +40,10 @@ export function Select<T extends string>({
   const { locked } = useLockState();
   const wheel = Platform.OS === 'ios';
   const chosen = choices.find((choice) => choice.value === value)?.label;
+  // A hundred choices take longer to draw than the rest of a screen, and none shows until a tap.
+  const listed = useDeferredValue(true, false)
+    ? choices
+    : choices.filter((choice) => choice.value === value);
   const frame = `min-h-12 rounded-xl border-2 border-ink bg-white ${className}`;
 
   const face = (
@@ -62,7 +66,7 @@ export function Select<T extends string>({
       style={wheel ? undefined : UNDER_THE_FINGER}
       itemStyle={{ color: palette.ink, fontFamily: FONTS.body }}
     >
-      {choices.map((choice) => (
+      {listed.map((choice) => (
         <Picker.Item key={choice.value} {...choice} />
       ))}
     </Picker>

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DaySheet } from '@/components/calendar/DaySheet';
@@ -13,6 +13,7 @@ import { placeText } from '@/components/place/placeText';
 import { UsePositionButton } from '@/components/place/UsePositionButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useLater } from '@/components/useLater';
 import { useForecast } from '@/context/useForecast';
 import { useFormats } from '@/context/useFormats';
 import { useNow } from '@/context/useNow';
@@ -37,7 +38,7 @@ export default function Calendar({ navigation }: TabProps<'Calendar'>): ReactEle
   const [earlier, setEarlier] = useState(0);
   const [later, setLater] = useState(MONTHS);
   // This month is drawn first, and the others a moment later.
-  const count = earlier + useDeferredValue(later, 1);
+  const count = earlier + (useLater() ? later : 1);
   const planned = new Set(plans.items.map(({ date }) => date));
   const placeName = place && placeText(place, now, formats).name;
 

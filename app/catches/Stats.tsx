@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useDeferredValue, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BackupReminder } from '@/components/backup/BackupReminder';
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { Empty } from '@/components/Empty';
 import { List } from '@/components/List';
 import { LoadState } from '@/components/LoadState';
 import { Heading } from '@/components/Text';
+import { useLater } from '@/components/useLater';
 import { useCatches } from '@/context/useCatches';
 import { useNow } from '@/context/useNow';
 import { useServices } from '@/context/useServices';
@@ -27,6 +28,8 @@ export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
   const spotId = useSyncExternalStore(spots.subscribe, () => spots.find(chosen.spotId)?.id ?? '');
   const filter = { ...chosen, spotId };
   const found = filterCatches(catches.items, filter, now);
+  // The rows lie under the figures, so they follow them.
+  const listed = useDeferredValue(useLater() ? found : null);
   const filtered = found !== catches.items;
   const any = catches.items.length > 0;
   const all = counted(catches.items.length, 'catch', 'catches');
@@ -82,9 +85,9 @@ export default function Stats({ navigation }: TabProps<'Stats'>): ReactElement {
   return (
     <List
       key={zone}
-      items={found}
+      items={listed ?? []}
       header={header}
-      empty={catches.loaded ? empty : null}
+      empty={catches.loaded && found.length === 0 ? empty : null}
       row={(fish) => (
         <CatchRow
           testID="catch-row"

@@ -6,6 +6,7 @@ import { kindChoices, periodChoices, type CatchFilter } from '@/utils/catches/fi
 import { orNone } from '@/utils/choices';
 import { Select } from '../Select';
 import { SpotSelect } from '../spots/SpotSelect';
+import { useLater } from '../useLater';
 
 type Props = { catches: Catch[]; filter: CatchFilter; onChange: (filter: CatchFilter) => void };
 
@@ -14,7 +15,7 @@ const ALL_SPOTS = 'All spots';
 /** The pickers are drawn at once. Reading the catches and spots for their choices can wait. */
 export function CatchFilters({ catches, filter, onChange }: Props): ReactElement {
   const now = useNow();
-  const later = useDeferredValue<Catch[] | null>(catches, null);
+  const later = useDeferredValue(useLater() ? catches : null);
   const { kind, period } = filter;
   const spot = {
     testID: 'filter-spot',

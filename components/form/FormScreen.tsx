@@ -1,13 +1,13 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../Button';
+import { Card } from '../Card';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../Button';
-import { Card } from '../Card';
+} from '../keyboard';
 import { Notice } from '../Notice';
 import { LeaveQuestion } from './LeaveQuestion';
 import { RevealContext } from './reveal';

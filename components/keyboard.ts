@@ -1,0 +1,6 @@
+export {
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
