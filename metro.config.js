@@ -10,7 +10,7 @@ config.resolver.assetExts.push('wasm');
 
 // With inline requires a module is read when it is first used, so a launch pays only for the screen
 // that it shows. But every use is then a call to `require`, which inner loops cannot afford.
-const HOT = ['utils', 'node_modules/@noble/ciphers', 'node_modules/supercluster'];
+const HOT = ['utils', 'node_modules/@noble/ciphers'];
 const blockList = Object.fromEntries(
   HOT.flatMap((folder) =>
     readdirSync(join(__dirname, folder), { recursive: true }).map((file) => [

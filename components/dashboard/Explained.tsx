@@ -46,7 +46,7 @@ export function Explained({ terms, label, className = '', testID, children }: Pr
 }
 
 /** A question mark for a card's corner. Its target reaches into the card's padding. */
-export function ExplainButton({ terms }: { terms: Term[] }): ReactElement {
+function ExplainButton({ terms }: { terms: Term[] }): ReactElement {
   return (
     <Explained
       terms={terms}

@@ -11,6 +11,7 @@ import { databasePath, fillDisk } from '../device/sqlite';
 import { bytesOnDevice, device, filesOnDevice, onDevice } from '../device/state';
 import { openBackupFile, resealed } from '../support/backupFile';
 import {
+  asFile,
   backupOfOldPhone,
   filesSavedBy,
   fillVault,
@@ -23,11 +24,7 @@ import { afterEachKill, contents, install } from '../support/vault';
 
 let file, code, core;
 
-const read = (bytes = file, key = code) =>
-  readBackup(
-    { size: bytes.length, read: async (start, length) => bytes.subarray(start, start + length) },
-    key,
-  );
+const read = (bytes = file, key = code) => readBackup(asFile(bytes), key);
 const restore = async (control = {}) => core.startup.restore(await read(), control);
 const services = () => core.startup.get().services;
 

@@ -5,7 +5,7 @@ const sha256 = (...parts) => createHash('sha256').update(Buffer.concat(parts)).d
 
 const keyOf = (file, code) => sha256(file.subarray(12, 28), Buffer.from(code.replace(/[- ]/g, '')));
 
-export function framesOf(file, code) {
+function framesOf(file, code) {
   const key = keyOf(file, code);
   const header = Buffer.concat([
     Buffer.from('FISHBKUP\0\0\0\x01'),

@@ -60,3 +60,8 @@ export async function backupOfOldPhone() {
   newDevice();
   return { file, code };
 }
+
+export const asFile = (bytes) => ({
+  size: bytes.length,
+  read: async (start, length) => bytes.subarray(start, start + length),
+});

@@ -1,0 +1,37 @@
+// Every later version must keep these passing, with the fixtures untouched. Format 1 is in upgrade.test.ts.
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { readBackup } from '@/services/backup/readBackup';
+import { Preferences } from '@/services/preferences';
+import { servicesOf } from '@/services/services';
+import { openVault } from '@/services/storage/vault';
+import { SealedCache } from '@/services/weather/cache';
+import { device, onDevice } from '../device/state';
+import formatTwo from '../fixtures/format-2.json';
+import { asFile, photosIn } from '../support/backups';
+import { contents } from '../support/vault';
+
+const { records, privateValues, settings, snapshot } = formatTwo;
+const photos = { 'photo-1': Buffer.from(formatTwo.photos['photo-1']) };
+
+test('storage format 2 opens whole', async () => {
+  cpSync('tests/fixtures/format-2', device.folder, { recursive: true });
+  writeFileSync(onDevice('vault-key'), formatTwo.testKey);
+  const vault = await openVault({ expectData: true });
+  expect([await contents(vault), await photosIn(vault)]).toEqual([records, photos]);
+  for (const [name, value] of Object.entries(privateValues))
+    expect(vault.privateValues.read(name)).toEqual(value);
+  expect(await new SealedCache(vault.cacheFile).find(snapshot, snapshot.fetchedAt)).toEqual(
+    snapshot,
+  );
+});
+
+test('a backup file of version 1 restores whole', async () => {
+  const [vault, preferences] = [await openVault(), new Preferences(null)];
+  const { backups } = await servicesOf(vault, preferences);
+  const file = asFile(readFileSync('tests/fixtures/backup-1.fishbackup'));
+  await backups.restore(await readBackup(file, privateValues.recoveryCode));
+  await backups.applyRestoredSettings();
+  expect([await contents(vault), await photosIn(vault)]).toEqual([records, photos]);
+  expect(vault.privateValues.read('manualPoint')).toEqual(privateValues.manualPoint);
+  expect(preferences.get()).toMatchObject(settings);
+});
