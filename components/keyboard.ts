@@ -1,6 +1,5 @@
 export {
   KeyboardAwareScrollView,
-  KeyboardProvider,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import { hasMapProvider } from '@/services/mapProvider';
 import { valueOf } from '@/utils/errors';
 import { SPOT_ZOOM } from '@/utils/map/viewport';
+import { clamp } from '@/utils/numbers';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
@@ -15,25 +16,49 @@ import type { SurfaceChoice } from './useSurfaceChoice';
 
 type Props = { map: MapView; choice: SurfaceChoice; children: ReactNode };
 
+const [COLUMNS, MOST_ROWS] = [2, 3];
+/** A button and its gap, and what the margin above takes beyond the last gap. */
+const [ROW_HEIGHT, MARGIN] = [50, 8];
+
 /** The scale and the buttons that every map has. They give way to a card, but for the way to the grid. */
 export function MapControls({ map, choice, children }: Props): ReactElement {
   const { view, zoomBy } = map;
   const { provider, possible, fallback, decline, retry } = choice;
   const { locator } = useServices();
   const locating = useTask();
+  const [rows, setRows] = useState(MOST_ROWS);
 
   async function goToPosition(): Promise<void> {
     const { lat, lon } = valueOf(await locator.presentFix());
     map.follow({ lat, lon, zoom: Math.max(view?.zoom ?? 0, SPOT_ZOOM - 1) });
   }
 
+  const buttons = Children.toArray([
+    <Button key="in" iconOnly repeats icon="add" label="Zoom in" onPress={() => zoomBy(1)} />,
+    <Button key="out" iconOnly repeats icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />,
+    <Button
+      key="here"
+      iconOnly
+      icon="locate"
+      label="Go to my position"
+      busy={locating.busy}
+      onPress={() => locating.run(goToPosition)}
+    />,
+    children,
+    hasMapProvider() && <StyleButton key="style" onChosen={retry} />,
+  ]);
   return (
     <>
       <View
         pointerEvents="box-none"
-        className={`flex-1 flex-row justify-between gap-2 overflow-hidden ${possible ? 'min-h-16' : ''}`}
+        className={`flex-1 flex-row justify-between gap-2 ${rows > 0 ? 'pt-3.5' : ''} ${possible ? 'min-h-16' : ''}`}
+        // A hidden tab is laid out at no size.
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 &&
+          setRows(clamp(Math.floor((layout.height - MARGIN) / ROW_HEIGHT), 0, MOST_ROWS))
+        }
       >
-        <View pointerEvents="box-none" className="mt-3.5 flex-1 items-start gap-1">
+        <View pointerEvents="box-none" className="flex-1 items-start gap-1">
           <View pointerEvents="box-none" className="flex-row items-start gap-1.5">
             {possible && (
               <Button
@@ -43,29 +68,16 @@ export function MapControls({ map, choice, children }: Props): ReactElement {
                 onPress={provider ? decline : retry}
               />
             )}
-            {view && <ScaleBar view={view} />}
+            {view && rows > 0 && <ScaleBar view={view} />}
           </View>
-          {fallback && (
+          {fallback && rows > 1 && (
             <Text size="tiny" strong className="rounded-md bg-white/90 px-1.5 py-1">
               {fallback}
             </Text>
           )}
         </View>
-        <View
-          pointerEvents="box-none"
-          className="mt-3.5 w-24 flex-wrap-reverse content-start gap-1.5"
-        >
-          <Button iconOnly repeats icon="add" label="Zoom in" onPress={() => zoomBy(1)} />
-          <Button iconOnly repeats icon="remove" label="Zoom out" onPress={() => zoomBy(-1)} />
-          <Button
-            iconOnly
-            icon="locate"
-            label="Go to my position"
-            busy={locating.busy}
-            onPress={() => locating.run(goToPosition)}
-          />
-          {children}
-          {hasMapProvider() && <StyleButton onChosen={retry} />}
+        <View pointerEvents="box-none" className="w-24 flex-wrap-reverse content-start gap-1.5">
+          {buttons.slice(0, COLUMNS * rows)}
         </View>
       </View>
       <Notice alarm text={locating.problem} onDismiss={locating.dismiss} />
