@@ -31,7 +31,9 @@ export function FactorCard({ bite, species, onOpen }: Props): ReactElement {
                 className="min-h-12 flex-row items-center gap-2 border-t border-ink/20 py-1.5 active:opacity-60"
               >
                 <View className="flex-1">
-                  <Text strong>{FACTOR_NAMES[id]}</Text>
+                  <Text strong maxFontSizeMultiplier={1.4}>
+                    {FACTOR_NAMES[id]}
+                  </Text>
                   <Text size="small" tone="slate">
                     {readings[id]}
                     {id === 'water' && score === null && ', tap to set it'}

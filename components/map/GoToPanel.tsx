@@ -25,6 +25,9 @@ const UP_WORDS = {
   north: 'North is up',
 };
 
+/** Larger text would leave no room for the map. */
+const CAPPED = { maxFontSizeMultiplier: 1.2 };
+
 const ARROW = 'M0 -38L27 28L0 14L-27 28Z';
 const TICK = 'M-22 2L-7 18L23 -16';
 
@@ -97,25 +100,25 @@ function Way({ spot, fix }: { spot: Spot; fix: Fix }): ReactElement {
       <View className="flex-row items-center gap-3">
         <Dial way={way} present={present} />
         <View className="flex-1">
-          <Text strong numberOfLines={1} className="mr-11">
+          <Text {...CAPPED} strong numberOfLines={1} className="mr-11">
             {spot.name}
           </Text>
           <Text
             testID="goto-distance"
             strong
             tone={present ? 'ink' : 'slate'}
-            maxFontSizeMultiplier={1.2}
+            {...CAPPED}
             style={{ fontSize: 40, lineHeight: 46 }}
           >
             {distanceText(way.metres, formats.units)}
           </Text>
-          <Text size="small">
+          <Text {...CAPPED} size="small">
             {!there && `${compassPoint(way.bearingDeg)} (${way.bearingDeg}°) in a straight line`}
-            <Text size="small" strong tone="moss" aria-live="polite">
+            <Text {...CAPPED} size="small" strong tone="moss" aria-live="polite">
               {there && 'You are there'}
             </Text>
           </Text>
-          <Text size="tiny" tone="slate">
+          <Text {...CAPPED} size="tiny" tone="slate">
             {UP_WORDS[way.up]}
             {accuracy}
           </Text>
