@@ -7,6 +7,7 @@ import type { Vault } from '../storage/vault';
 import { frameLabel, newEnvelope, NO_PHOTO, uint32 } from './envelope';
 
 const RECORDS_PER_FRAME = 100;
+const FRAMES_AHEAD = 2;
 
 /** `incomplete` is true if a photo or some records were too damaged to be included. */
 export type Written = { madeAt: number; incomplete: boolean };
@@ -19,7 +20,7 @@ function chunks<T>(items: T[]): T[][] {
   );
 }
 
-/** Hands the file to `write` piece by piece, with one photo in memory at a time. */
+/** Hands the file to `write` piece by piece, with three photos in memory at most. */
 export async function writeBackup(
   vault: Vault,
   settings: Settings,
@@ -46,21 +47,37 @@ export async function writeBackup(
 
   const { header, aes } = await newEnvelope(code);
   write(header);
-  let index = 0;
-  async function writeFrame(plain: Uint8Array): Promise<void> {
-    step(control, index, 1 + pages.length + photos.size);
-    const sealed = await aes.sealBytes(frameLabel(index++), plain);
+  let incomplete = KINDS.some((kind) => !vault[kind].isWhole);
+  const frames = [
+    async () => jsonBytes(manifest),
+    ...pages.map(
+      ({ records }) =>
+        async () =>
+          jsonBytes(records),
+    ),
+    ...manifest.photos.map((id) => async () => {
+      const jpeg = await vault.photoFiles.read(id);
+      incomplete ||= !jpeg;
+      return jpeg ?? NO_PHOTO;
+    }),
+  ];
+
+  // The cipher runs off this thread, so the next frames are sealed while one is written.
+  const sealing: Promise<Uint8Array>[] = [];
+  function seal(index: number): void {
+    const sealed = frames[index]?.().then((plain) => aes.sealBytes(frameLabel(index), plain));
+    if (!sealed) return;
+    // Its failure is reported when its turn comes, unless the backup has ended by then.
+    sealed.catch(() => undefined);
+    sealing.push(sealed);
+  }
+  for (let index = 0; index < FRAMES_AHEAD; index++) seal(index);
+  for (let index = 0, next; (next = sealing.shift()); index++) {
+    step(control, index, frames.length);
+    seal(index + FRAMES_AHEAD);
+    const sealed = await next;
     write(uint32(sealed.length));
     write(sealed);
-  }
-
-  let incomplete = KINDS.some((kind) => !vault[kind].isWhole);
-  await writeFrame(jsonBytes(manifest));
-  for (const { records } of pages) await writeFrame(jsonBytes(records));
-  for (const id of photos) {
-    const jpeg = await vault.photoFiles.read(id);
-    incomplete ||= !jpeg;
-    await writeFrame(jpeg ?? NO_PHOTO);
   }
   return { madeAt: manifest.madeAt, incomplete };
 }
