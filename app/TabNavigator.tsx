@@ -1,14 +1,12 @@
 import {
   createBottomTabNavigator,
-  type BottomTabNavigationOptions,
+  type BottomTabNavigationEventMap,
 } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/components/Button';
+import type { NavigationHelpers, TabNavigationState } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { guardedScreen } from '@/components/ErrorBoundary';
-import { headerOptions } from '@/components/header';
-import { Icon } from '@/components/Icon';
-import { palette } from '@/components/theme';
+import { TabBar, type TabName } from '@/components/TabBar';
+import { TabHeader } from '@/components/TabHeader';
 import { useServices } from '@/context/useServices';
 import Calendar from './calendar/Calendar';
 import Stats from './catches/Stats';
@@ -18,10 +16,33 @@ import type { ScreenProps, TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const ICONS = { Dashboard: 'fish', Map: 'map', Calendar: 'moon', Stats: 'stats-chart' } as const;
+const TITLES: Partial<Record<TabName, string>> = { Dashboard: 'Bite forecast', Map: 'My spots' };
+
+type FrameProps = {
+  state: TabNavigationState<TabRoutes>;
+  navigation: NavigationHelpers<TabRoutes, BottomTabNavigationEventMap>;
+  children: ReactNode;
+  onSettings: () => void;
+};
+
+function Frame({ state, navigation, children, onSettings }: FrameProps): ReactElement {
+  const current = state.routes[state.index].name;
+  function open(name: TabName): void {
+    // The tab that is open already scrolls to its top on this.
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+  return (
+    <>
+      <TabHeader title={TITLES[current] ?? current} onSettings={onSettings} />
+      {children}
+      <TabBar current={current} onOpen={open} />
+    </>
+  );
+}
 
 export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
   const { catchDrafts } = useServices();
   useEffect(() => {
     const { recovered } = catchDrafts;
@@ -33,42 +54,16 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>): React
       });
   }, [catchDrafts, navigation]);
 
-  const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
-    ...headerOptions,
-    headerStyle: { height: 56 + top },
-    headerRight: () => (
-      <Button
-        iconOnly
-        icon="settings-outline"
-        label="Settings"
-        className="mr-3"
-        onPress={() => navigation.navigate('Settings')}
-      />
-    ),
-    tabBarButtonTestID: `tab-${name.toLowerCase()}`,
-    tabBarAccessibilityLabel: name,
-    tabBarIcon: ({ focused }) => (
-      <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} size={24} />
-    ),
-    tabBarActiveBackgroundColor: palette.sand,
-    tabBarInactiveTintColor: palette.slate,
-    // The bar's height is fixed. iOS shows a large label on a long press instead.
-    tabBarAllowFontScaling: false,
-    tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-    tabBarStyle: { height: 58 + bottom, backgroundColor: palette.white, borderTopWidth: 2 },
-  });
+  const openSettings = (): void => navigation.navigate('Settings');
   return (
     <Tabs.Navigator
       screenLayout={guardedScreen}
-      screenOptions={({ route }) => optionsOf(route.name)}
+      screenOptions={{ headerShown: false }}
+      tabBar={() => null}
+      layout={(frame) => <Frame {...frame} onSettings={openSettings} />}
     >
-      <Tabs.Screen
-        name="Dashboard"
-        component={Dashboard}
-        options={{ headerTitle: 'Bite forecast' }}
-      />
-      <Tabs.Screen name="Map" getComponent={() => SpotMap} options={{ headerTitle: 'My spots' }} />
+      <Tabs.Screen name="Dashboard" component={Dashboard} />
+      <Tabs.Screen name="Map" getComponent={() => SpotMap} />
       <Tabs.Screen name="Calendar" getComponent={() => Calendar} />
       <Tabs.Screen name="Stats" getComponent={() => Stats} />
     </Tabs.Navigator>
