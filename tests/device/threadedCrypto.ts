@@ -3,7 +3,15 @@
 import { randomBytes, subtle } from 'node:crypto';
 import * as inline from './crypto';
 
-export * from './crypto';
+export {
+  AESEncryptionKey,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
+  getRandomBytesAsync,
+  getRandomValues,
+  randomUUID,
+} from './crypto';
 
 const gcm = (iv, { additionalData }) => ({
   name: 'AES-GCM',

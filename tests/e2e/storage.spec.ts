@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { PHONE, SMALL_PHONE } from '../support/browser';
 import { weatherReply } from '../support/replies';
 import { json } from '../support/server';
 import { App, expect, test } from './app';
 import { look } from './look';
-import { PHONE, SMALL_PHONE } from '../support/browser';
 
 test('the browser’s storage holds no name, note or coordinate, and erase empties it', async ({
   app,
