@@ -91,7 +91,10 @@ export default function SpotMap({ navigation, route }: TabProps<'Map'>): ReactEl
             <>
               <LoadState records={spots} many="spots" />
               {spots.loaded && spots.items.length === 0 && (
-                <View pointerEvents="none" className="self-center rounded-xl bg-white px-3 py-2">
+                <View
+                  pointerEvents="none"
+                  className="mb-3 self-center rounded-xl bg-white px-3 py-2"
+                >
                   <Text size="small" className="text-center">
                     Press and hold the map to save a spot, or import waypoints from the list.
                   </Text>
