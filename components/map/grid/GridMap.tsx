@@ -2,8 +2,8 @@ import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { stretchNear } from '@/utils/map/guidance';
-import type { Viewport } from '@/utils/map/viewport';
 import { palette } from '../../theme';
+import { useLater } from '../../useLater';
 import type { SurfaceProps } from '../surface';
 import { Backdrop } from './Backdrop';
 import { GridAccuracy, GridLine, GridPin, GridPosition } from './GridMarks';
@@ -29,7 +29,7 @@ export function GridMap(props: SurfaceProps): ReactElement {
     latest.current.onTap(latest.current.pins.find((pin) => pin.id === id) ?? null);
 
   // The markers and gestures come first, and what lies under them in the frames after.
-  const backdrop = useDeferredValue<Viewport | null>(view, null);
+  const backdrop = useDeferredValue(useLater() ? view : null);
   return (
     <GestureDetector gesture={gesture}>
       <View ref={surface} testID="map-grid" collapsable={false} style={SURFACE}>
