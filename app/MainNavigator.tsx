@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { backControl } from '@/components/backControl';
 import { guardedScreen } from '@/components/ErrorBoundary';
-import { headerOptions } from '@/components/header';
+import { HEADER_TITLE } from '@/components/header';
 import { calendarScreens } from './calendar/screens';
 import { catchScreens } from './catches/screens';
 import { cookbookScreens } from './cookbook/screens';
@@ -18,7 +18,12 @@ export default function MainNavigator(): ReactElement {
   return (
     <Stack.Navigator
       screenLayout={guardedScreen}
-      screenOptions={({ navigation }) => ({ ...headerOptions, ...backControl(navigation.goBack) })}
+      screenOptions={({ navigation }) => ({
+        headerShadowVisible: false,
+        headerTitleAlign: 'left',
+        headerTitleStyle: HEADER_TITLE,
+        ...backControl(navigation.goBack),
+      })}
     >
       <Stack.Screen
         name="Tabs"

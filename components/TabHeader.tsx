@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
-import { headerOptions } from './header';
+import { HEADER_TITLE } from './header';
 import { Text } from './Text';
 
 type Props = { title: string; onSettings: () => void };
@@ -26,7 +26,7 @@ export function TabHeader({ title, onSettings }: Props): ReactElement {
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
         size="large"
-        style={headerOptions.headerTitleStyle}
+        style={HEADER_TITLE}
         className="flex-1"
       >
         {title}

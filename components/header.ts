@@ -1,8 +1,4 @@
 import { FONTS } from './theme';
 
-/** What the tabs' headers and the stack's have in common. */
-export const headerOptions = {
-  headerShadowVisible: false,
-  headerTitleAlign: 'left',
-  headerTitleStyle: { fontFamily: FONTS.strong, fontSize: 22 },
-} as const;
+/** What the tabs' header and the stack's have in common. */
+export const HEADER_TITLE = { fontFamily: FONTS.strong, fontSize: 22 } as const;
