@@ -1,5 +1,5 @@
 import type { Point } from '@/utils/geography';
-import { clockText, relativeDayText } from '@/utils/time';
+import { nearMomentText } from '@/utils/time';
 import { useFormats } from './useFormats';
 import { useIsPresent } from './useIsPresent';
 import { useNow } from './useNow';
@@ -21,6 +21,6 @@ export function useOrigin(): Origin {
   const formats = useFormats();
   const now = useNow();
   if (!fix) return { point: manualPoint, words: manualPoint && 'from your picked point' };
-  const taken = `${clockText(fix.takenAt, formats)} ${relativeDayText(fix.takenAt, now)}`;
+  const taken = nearMomentText(fix.takenAt, now, formats);
   return { point: fix, words: present ? null : `from your position at ${taken}` };
 }

@@ -68,6 +68,10 @@ export function relativeDayText(time: number, now: number): string {
   return ['yesterday', 'today', 'tomorrow'][days + 1] ?? format(time, 'EEE d MMM');
 }
 
+/** "07:10 today". */
+export const nearMomentText = (time: number, now: number, formats: ClockFormat): string =>
+  `${clockText(time, formats)} ${relativeDayText(time, now)}`;
+
 export function ageText(age: number): string {
   if (age < MINUTE) return 'just now';
   if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;

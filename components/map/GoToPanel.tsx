@@ -13,7 +13,7 @@ import { LOCATION_FAILURES } from '@/services/location/locator';
 import { compassPoint, type Fix } from '@/utils/geography';
 import { guidanceTo, type Guidance } from '@/utils/map/guidance';
 import type { Spot } from '@/utils/spots/spot';
-import { clockText, relativeDayText } from '@/utils/time';
+import { nearMomentText } from '@/utils/time';
 import { distanceText } from '@/utils/units';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -91,7 +91,7 @@ function Way({ spot, fix }: { spot: Spot; fix: Fix }): ReactElement {
 
   const there = way.stage === 'there';
   const accuracy = fix.accuracyM ? ` · ±${distanceText(fix.accuracyM, formats.units)}` : '';
-  const taken = `${clockText(fix.takenAt, formats)} ${relativeDayText(fix.takenAt, now)}`;
+  const taken = nearMomentText(fix.takenAt, now, formats);
   const warning = approximate
     ? LOCATION_FAILURES.approximate
     : !present && `Old fix, from ${taken}. Waiting for a new one.`;

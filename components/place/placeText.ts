@@ -1,7 +1,7 @@
 import type { Place } from '@/services/location/places';
 import type { Formats } from '@/utils/formats';
 import { isPresent } from '@/utils/geography';
-import { clockText, relativeDayText } from '@/utils/time';
+import { nearMomentText } from '@/utils/time';
 
 export function placeText(
   place: Place,
@@ -11,6 +11,6 @@ export function placeText(
   const where = `${place.lat.toFixed(2)}, ${place.lon.toFixed(2)}`;
   if (place.kind === 'spot') return { name: place.name, detail: `Saved spot · ${where}` };
   if (place.kind === 'point') return { name: 'Picked point', detail: where };
-  const taken = `at ${clockText(place.takenAt, formats)} ${relativeDayText(place.takenAt, now)}`;
+  const taken = `at ${nearMomentText(place.takenAt, now, formats)}`;
   return { name: isPresent(place, now) ? 'My position' : `My position ${taken}`, detail: where };
 }

@@ -5,7 +5,7 @@ import type { Formats } from '../formats';
 import { distanceM, type Point } from '../geography';
 import type { Spot } from '../spots/spot';
 import { capitalised, counted } from '../text';
-import { calendarDate, clockText, daySpan, relativeDayText, type CalendarDate } from '../time';
+import { calendarDate, daySpan, nearMomentText, relativeDayText, type CalendarDate } from '../time';
 import { PROBLEMS, problemText, type WeatherProblem } from './problem';
 import { borrowedM, isUsable, usableUntil, weatherCell, type WeatherSnapshot } from './snapshot';
 
@@ -106,7 +106,7 @@ export function savedUntilText(
     ends.length < rows.length
       ? `${ends.length} of ${rows.length} spots`
       : counted(rows.length, 'spot');
-  const saved = `Weather for ${which} saved for offline use until ${clockText(until, formats)} ${relativeDayText(until, now)}.`;
+  const saved = `Weather for ${which} saved for offline use until ${nearMomentText(until, now, formats)}.`;
   return until < daySpan(date).end
     ? `${saved} Compare again nearer the day, to have it with you.`
     : saved;

@@ -1,6 +1,6 @@
 import type { Formats } from '../formats';
 import { clamp, roundTo } from '../numbers';
-import { clockText, HOUR, relativeDayText, type Span } from '../time';
+import { clockText, HOUR, nearMomentText, type Span } from '../time';
 import { pressureText } from '../units';
 import { listedHours, type WeatherHour, type WeatherSnapshot } from './snapshot';
 
@@ -48,7 +48,7 @@ export function sharpChangeWarning(
     );
   if (!change || !isSharp(change)) return null;
   const { hpa, start, end } = change;
-  return `Sharp pressure ${hpa > 0 ? 'rise' : 'fall'}: ${pressureText(Math.abs(hpa), formats)} in 3 h, from ${clockText(start, formats)} ${relativeDayText(start, now)} to ${clockText(end, formats)}. Expect a weaker bite.`;
+  return `Sharp pressure ${hpa > 0 ? 'rise' : 'fall'}: ${pressureText(Math.abs(hpa), formats)} in 3 h, from ${nearMomentText(start, now, formats)} to ${clockText(end, formats)}. Expect a weaker bite.`;
 }
 
 /** 24 hours of pressure centred on now, shifted where the data ends sooner on one side. */

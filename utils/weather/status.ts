@@ -1,6 +1,6 @@
 import type { Formats } from '../formats';
 import type { Point } from '../geography';
-import { ageText, clockText, relativeDayText } from '../time';
+import { ageText, nearMomentText } from '../time';
 import { distanceText, type Units } from '../units';
 import { PROBLEMS, problemText, type WeatherProblem } from './problem';
 import {
@@ -28,7 +28,7 @@ export function dataAgeText({ snapshot, sample, now }: WeatherStatus, formats: F
   if (!snapshot) return 'No weather data';
   const { fetchedAt } = snapshot;
   return [
-    `${sample ? 'Sample data' : 'Data'} as of ${clockText(fetchedAt, formats)} ${relativeDayText(fetchedAt, now)}`,
+    `${sample ? 'Sample data' : 'Data'} as of ${nearMomentText(fetchedAt, now, formats)}`,
     isFromFuture(snapshot, now) ? 'ahead of this clock' : ageText(now - fetchedAt),
     ...(isOlderThan(STALE_AFTER, snapshot, now) ? ['stale'] : []),
   ].join(' · ');
