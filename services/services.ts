@@ -52,7 +52,7 @@ export async function servicesOf(vault: Vault, preferences: Preferences): Promis
   const forecast = await openForecast(vault);
 
   async function loadAll(): Promise<void> {
-    for (const records of [spots, catches, plans]) await records.load();
+    for (const records of [spots, catches, plans]) await records.preload();
     await photos.sweep();
   }
   let preloading: Promise<void> | undefined;

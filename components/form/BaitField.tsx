@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { useCatches } from '@/context/useCatches';
-import { useSpots } from '@/context/useSpots';
+import { useRecordsAtLeisure } from '@/context/useRecords';
+import { useServices } from '@/context/useServices';
 import { rankBaits, suggestBaits } from '@/utils/catches/baits';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -13,9 +13,10 @@ export function BaitField<Fields extends FieldValues>(bound: Bound<Fields>): Rea
   const {
     field: { value, onChange },
   } = useController(bound);
+  const services = useServices();
   // Deferred, so that neither opening the form nor saving it waits for the ranking.
-  const spots = useDeferredValue(useSpots().items, []);
-  const catches = useDeferredValue(useCatches().items, []);
+  const spots = useDeferredValue(useRecordsAtLeisure(services.spots).items, []);
+  const catches = useDeferredValue(useRecordsAtLeisure(services.catches).items, []);
   // By hand, since the compiler would rank them all again on every keystroke.
   const ranked = useMemo(() => rankBaits(spots, catches), [spots, catches]);
   const suggestions = suggestBaits(ranked, value);

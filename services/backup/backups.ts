@@ -9,7 +9,7 @@ import type { Preferences } from '../preferences';
 import type { Vault } from '../storage/vault';
 import type { Backup } from './readBackup';
 import { restoreBackup } from './restoreBackup';
-import { countSince } from './unsaved';
+import { hasUnsaved } from './unsaved';
 import { writeBackup, type Written } from './writeBackup';
 
 const REMIND_FROM = 10;
@@ -37,7 +37,7 @@ export class Backups {
   readonly isReminderDue = (): boolean => {
     const dismissedAt = this.vault.privateValues.read('backupReminderAt');
     const since = Math.max(this.lastMadeAt() ?? -Infinity, dismissedAt ?? -Infinity);
-    return countSince(this.vault, since) >= REMIND_FROM;
+    return hasUnsaved(this.vault, REMIND_FROM, since);
   };
 
   dismissReminder(): Promise<void> {

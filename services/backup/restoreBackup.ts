@@ -7,7 +7,7 @@ import { withLiveSpot } from '../records/links';
 import type { Edit } from '../storage/commit';
 import type { Vault } from '../storage/vault';
 import type { Backup } from './readBackup';
-import { countSince } from './unsaved';
+import { hasUnsaved } from './unsaved';
 
 function changesFrom({ records }: Backup, vault: Vault): BackupRecords {
   const spotIds = new Set(records.spots.map(({ id }) => id));
@@ -68,7 +68,7 @@ export async function restoreBackup(
         },
         recoveryCode: privateValues.read('recoveryCode') ?? backup.code,
         // Records here that no backup holds must not come to look as if this one did.
-        ...(countSince(vault, lastAt) === 0 && { lastBackupAt: Math.max(lastAt ?? 0, madeAt) }),
+        ...(!hasUnsaved(vault, 1, lastAt) && { lastBackupAt: Math.max(lastAt ?? 0, madeAt) }),
         ...(pickedPoint &&
           pickedPoint.updatedAt > privateValues.updatedAt('manualPoint') && {
             manualPoint: { lat: pickedPoint.lat, lon: pickedPoint.lon },

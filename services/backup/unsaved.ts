@@ -1,9 +1,13 @@
 import type { Vault } from '../storage/vault';
 
-/** How many of the loaded spots, catches and plans were added or changed after a time, or ever. */
-export function countSince({ spots, catches, plans }: Vault, time: number = -Infinity): number {
+/** Whether so many of the loaded spots, catches and plans were added or changed after a time, or ever. */
+export function hasUnsaved(
+  { spots, catches, plans }: Vault,
+  atLeast: number,
+  time: number = -Infinity,
+): boolean {
   let count = 0;
-  for (const collection of [spots, catches, plans])
-    for (const { updatedAt } of collection.get().items) if (updatedAt > time) count++;
-  return count;
+  return [spots, catches, plans].some((collection) =>
+    collection.get().items.some(({ updatedAt }) => updatedAt > time && ++count === atLeast),
+  );
 }

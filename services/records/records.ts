@@ -20,6 +20,9 @@ export class Records<T extends Stored> implements Readable<Listing<T>> {
   /** Never rejects: a failure shows in the listing, and another call tries again. */
   readonly load = (): Promise<void> => this.collection.load().catch(() => undefined);
 
+  /** A load that holds up no save and no other load. A failure is left for `load` to meet. */
+  readonly preload = (): Promise<void> => this.collection.preload().catch(() => undefined);
+
   readonly dismissDamage = (): Promise<void> => this.collection.dismissDamage();
 
   /** A record that has been loaded. */

@@ -1,11 +1,11 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { errorText } from '@/utils/errors';
-import { withChanges, type Order } from '@/utils/sorted';
+import { sortedBy, withChanges, type Rank } from '@/utils/sorted';
 import { Store } from '../store';
 import { commit, type Edit } from './commit';
 import type { Database } from './database';
 import { repack, type Change, type Page, type Stored } from './pages';
-import { NEW_HEADER, type Header, type PageTable } from './pageTable';
+import { NEW_HEADER, type Contents, type Header, type PageTable, type Steps } from './pageTable';
 
 export type Listing<T> = {
   items: T[];
@@ -18,7 +18,7 @@ export type Listing<T> = {
 /** Says where a record was last seen, so that it can be read without the others. */
 export type Bookmark = { id: string; page?: number };
 
-type Options<T> = { order?: Order<T>; recordsPerPage?: number };
+type Options<T> = { rank?: Rank<T>; recordsPerPage?: number };
 
 const EMPTY = { items: [], loaded: false, damaged: false, problem: null };
 
@@ -32,6 +32,8 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
   /** The index of each record's page. */
   private readonly homes = new Map<string, number>();
   private loading: Promise<void> | null = null;
+  /** The reading that is under way. */
+  private steps: Steps<T> | null = null;
 
   constructor(
     private readonly database: Database,
@@ -44,7 +46,9 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
   /** Rejects if the records cannot be read just now. Another call tries again. */
   load(): Promise<void> {
     return (this.loading ??= this.database
-      .run((sql) => this.readAll(sql))
+      .run(async (sql) => {
+        while (!this.get().loaded) await this.readOn(sql);
+      })
       .catch((error: unknown) => {
         this.loading = null;
         this.set({ problem: errorText(error) });
@@ -52,14 +56,28 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
       }));
   }
 
-  private async readAll(sql: SQLiteDatabase): Promise<void> {
-    const { header, pages } = await this.table.read(sql);
+  /** Like `load`, for when nobody is waiting: any other job goes between two of its steps. */
+  async preload(): Promise<void> {
+    while (!this.get().loaded) await this.database.runWhenIdle((sql) => this.readOn(sql));
+  }
+
+  private async readOn(sql: SQLiteDatabase): Promise<void> {
+    if (this.get().loaded) return;
+    const steps = this.steps ?? this.table.readInSteps(sql);
+    // A reading that fails is not taken up again.
+    this.steps = null;
+    const step = await steps.next();
+    if (step.done) this.adopt(step.value);
+    else this.steps = steps;
+  }
+
+  private adopt({ header, pages }: Contents<T>): void {
     this.header = header ?? { ...NEW_HEADER, lost: 1 };
     this.pages = [];
     pages.forEach((page, index) => this.place(index, page));
     const items = ([] as T[]).concat(...pages.map((page) => page?.records ?? []));
-    const { order } = this.options;
-    this.publish(order ? items.sort(order) : items);
+    const { rank } = this.options;
+    this.publish(rank ? sortedBy(items, rank) : items);
   }
 
   /** Brings one record into memory, with as few of the others as can be. */
@@ -130,6 +148,7 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
   }
 
   forgetAll(): void {
+    this.steps = null;
     this.pages = [];
     this.homes.clear();
     this.set(EMPTY);
@@ -144,7 +163,7 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
     remove.forEach((id) => this.homes.delete(id));
     changed.forEach((page, index) => this.place(index, page));
     this.header = header;
-    this.publish(withChanges(this.get().items, gone, put, this.options.order));
+    this.publish(withChanges(this.get().items, gone, put, this.options.rank));
   }
 
   private place(index: number, page: Page<T> | null): void {

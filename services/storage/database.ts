@@ -16,6 +16,8 @@ export const onDamage =
 
 const SETTINGS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL';
 
+const IDLE_MS = 30;
+
 /**
  * One connection, used by one job at a time: expo-sqlite's transactions let other queries in, and
  * its exclusive ones are missing on web.
@@ -46,6 +48,16 @@ export class Database {
     const result = this.queue.then(() => job(this.sql));
     this.queue = result.catch(() => undefined);
     return result;
+  }
+
+  /** For a job that nobody is waiting for. It lets all others go first, and their results be drawn. */
+  async runWhenIdle<T>(job: Job<T>): Promise<T> {
+    let last;
+    do {
+      await (last = this.queue);
+      await new Promise((resolve) => setTimeout(resolve, IDLE_MS));
+    } while (last !== this.queue);
+    return this.run(job);
   }
 
   /** Lets queued jobs finish, and refuses any more. */

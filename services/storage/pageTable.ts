@@ -32,10 +32,14 @@ export const NEW_HEADER: Header = { format: FORMAT, pages: 0, lost: 0, dismissed
 /** The page at index n is row n + 1, and is null if it is damaged. */
 export type Contents<T> = { header: Header | undefined; pages: (Page<T> | null)[] };
 
+export type Steps<T> = AsyncGenerator<void, Contents<T>>;
+
 type Row = Numbered & { sealed: string };
 
 /** Decrypted side by side. More at once would hold the thread for longer. */
 const BATCH = 12;
+/** Fetched by one query. More would keep a save waiting for longer. */
+const STEP = 4 * BATCH;
 
 /** A table of sealed pages: how it is read, as far as SQLite can, and written. */
 export class PageTable<T extends Stored> {
@@ -51,25 +55,38 @@ export class PageTable<T extends Stored> {
   }
 
   async read(sql: SQLiteDatabase): Promise<Contents<T>> {
+    const steps = this.readInSteps(sql);
+    for (;;) {
+      const step = await steps.next();
+      if (step.done) return step.value;
+    }
+  }
+
+  /** Between its steps the database is free for anything but a write to this table. */
+  async *readInSteps(sql: SQLiteDatabase): Steps<T> {
     const opened = new Map<number, Page<T>>();
     let header: Header | undefined;
-    const open = async (rows: Row[]): Promise<void> => {
-      for (let i = 0; i < rows.length; i += BATCH) {
-        await Promise.all(
-          rows.slice(i, i + BATCH).map(async ({ number, sealed }) => {
-            const value = await this.cipher.open<unknown>(this.label(number), sealed);
-            if (!value) return;
-            if (number === 0) header = value as Header;
-            else opened.set(number, { records: value as T[], size: 0.75 * sealed.length });
-          }),
-        );
-      }
+    const openRow = async ({ number, sealed }: Row): Promise<void> => {
+      const value = await this.cipher.open<unknown>(this.label(number), sealed);
+      if (!value) return;
+      if (number === 0) header = value as Header;
+      else opened.set(number, { records: value as T[], size: 0.75 * sealed.length });
     };
+    async function open(rows: Row[]): Promise<void> {
+      for (let i = 0; i < rows.length; i += BATCH)
+        await Promise.all(rows.slice(i, i + BATCH).map(openRow));
+    }
 
-    await open(await sql.getAllAsync<Row>(this.select).catch(onDamage([])));
+    // SQLite fetches the next rows on its own thread while these are opened.
+    let rows = await this.rowsFrom(sql, 0, STEP);
+    for (let next = STEP; rows.at(-1)?.number === next - 1; next += STEP) {
+      yield;
+      [rows] = await Promise.all([this.rowsFrom(sql, next, STEP), open(rows)]);
+    }
+    await open(rows);
     if (opened.size !== header?.pages) {
-      const rows = await salvageRows<Row>(sql, this.select, header?.pages ?? 0);
-      await open(rows.filter(({ number }) => !opened.has(number)));
+      const found = await salvageRows<Row>(sql, this.select, header?.pages ?? 0);
+      await open(found.filter(({ number }) => !opened.has(number)));
     }
     const length = Math.max(header?.pages ?? 0, ...opened.keys());
     return { header, pages: Array.from({ length }, (_, i) => opened.get(i + 1) ?? null) };
@@ -80,9 +97,7 @@ export class PageTable<T extends Stored> {
     sql: SQLiteDatabase,
     number: number,
   ): Promise<Value | undefined> {
-    const [row] = await sql
-      .getAllAsync<Row>(`${this.select} WHERE number = ?`, number)
-      .catch(onDamage([]));
+    const [row] = await this.rowsFrom(sql, number, 1);
     return row && this.cipher.open<Value>(this.label(number), row.sealed);
   }
 
@@ -113,6 +128,12 @@ export class PageTable<T extends Stored> {
   setAside(sql: SQLiteDatabase): Promise<void> {
     const aside = `damaged_${randomUUID().slice(0, 8)}`;
     return sql.execAsync(`ALTER TABLE ${this.name} RENAME TO ${aside}`);
+  }
+
+  private rowsFrom(sql: SQLiteDatabase, first: number, count: number): Promise<Row[]> {
+    return sql
+      .getAllAsync<Row>(`${this.select} WHERE number BETWEEN ? AND ?`, first, first + count - 1)
+      .catch(onDamage([]));
   }
 
   private label(number: number): string {

@@ -48,7 +48,7 @@ async function vaultOf(database: Database, cipher: Cipher, slot: Slot): Promise<
   const collections = {
     spots: new Collection<Spot>(database, table('spots')),
     catches: new Collection<Catch>(database, table('catches'), {
-      order: (a, b) => b.caughtAt - a.caughtAt,
+      rank: (fish) => -fish.caughtAt,
     }),
     plans: new Collection<Plan>(database, table('plans')),
     favourites: new Collection<Stored>(database, table('favourites')),

@@ -77,8 +77,8 @@ test('erase leaves nothing in memory', async () => {
   await quit();
   const { startup } = createCoreServices();
   await startup.open();
-  const { spots, catches, photos, undo, preload, forecaster, locator } = startup.get().services;
-  await preload();
+  const { spots, catches, photos, undo, forecaster, locator } = startup.get().services;
+  await Promise.all([spots.load(), catches.load()]);
   const photo = await photos.add(takePhoto().assets[0]);
   const path = onDevice('documents', 'sealed-photos', Buffer.from(photo).toString('hex'));
   const sealed = readFileSync(path);

@@ -1,5 +1,6 @@
 import type { Choice } from '../choices';
 import { bearingDeg, compassPoint, distanceM, type Point } from '../geography';
+import { sortedBy } from '../sorted';
 import { capitalised, fold, searchFor } from '../text';
 import { distanceText, measureText, type Units } from '../units';
 import type { BottomType, Spot } from './spot';
@@ -23,23 +24,12 @@ const nameKey = remembered(({ name }) =>
   fold(name).replace(/\d+/g, (digits) => digits.padStart(16, '0')),
 );
 
-// With no JIT, a comparing function costs more than all else in a sort. So each key has its spot's
-// place in the list packed into its end, and the engine sorts the keys by itself.
-
+/** Each key ends in its spot's place in the list, so that the engine can sort the keys by itself. */
 function byName(spots: Spot[]): Spot[] {
   return spots
     .map((spot, place) => `${nameKey(spot)}\0${place}`)
     .sort()
     .map((key) => spots[Number(key.slice(key.lastIndexOf('\0') + 1))]);
-}
-
-function byDistance(spots: Spot[], from: Point): Spot[] {
-  const { length } = spots;
-  const keys = new Float64Array(length);
-  for (let place = 0; place < length; place++)
-    keys[place] = Math.round(100 * distanceM(from, spots[place])) * length + place;
-  keys.sort();
-  return spots.map((_, rank) => spots[keys[rank] % length]);
 }
 
 const lastOrders = new WeakMap<Spot[], { from: Point | null; sorted: Spot[] }>();
@@ -48,7 +38,7 @@ const lastOrders = new WeakMap<Spot[], { from: Point | null; sorted: Spot[] }>()
 export function sortSpots(spots: Spot[], from: Point | null): Spot[] {
   const last = lastOrders.get(spots);
   if (last && last.from?.lat === from?.lat && last.from?.lon === from?.lon) return last.sorted;
-  const sorted = from ? byDistance(spots, from) : byName(spots);
+  const sorted = from ? sortedBy(spots, (spot) => distanceM(from, spot)) : byName(spots);
   lastOrders.set(spots, { from, sorted });
   return sorted;
 }
