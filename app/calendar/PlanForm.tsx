@@ -23,7 +23,7 @@ export default function PlanForm({ navigation, route }: ScreenProps<'PlanForm'>)
       spotId: start?.spotId ?? '',
     },
     read: (text) => readPlan(text, start?.date ?? null, Date.now()),
-    save: (fields) => (id ? plans.update(id, fields) : plans.add(fields)),
+    save: async (fields) => (id ? plans.update(id, fields) : plans.add(fields)),
     leave: navigation.goBack,
   });
   const { control } = form;

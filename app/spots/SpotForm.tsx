@@ -16,7 +16,7 @@ import type { ScreenProps } from '../routes';
 export default function SpotForm({ navigation, route }: ScreenProps<'SpotForm'>): ReactElement {
   const { spots } = useServices();
   const { units } = usePreferences();
-  const [id, setId] = useState(route.params.id);
+  const { id } = route.params;
   // The spot was on screen a moment ago, so it is in memory.
   const [start] = useState<Partial<Spot>>(() => (id ? spots.find(id) : route.params.at) ?? {});
   const [exact, setExact] = useState<Partial<Point>>({ lat: start.lat, lon: start.lon });
@@ -25,9 +25,9 @@ export default function SpotForm({ navigation, route }: ScreenProps<'SpotForm'>)
     text: spotText(start, units),
     read: (text) => readSpot(text, { ...start, ...exact }, units),
     save: (fields) =>
-      id ? spots.update(id, fields) : spots.add(fields).then((spot) => setId(spot.id)),
-    leave: () =>
-      navigation.popTo('Tabs', { screen: 'Map', params: { show: { ids: id ? [id] : [] } } }),
+      id ? spots.update(id, fields).then(() => id) : spots.add(fields).then((spot) => spot.id),
+    leave: (saved) =>
+      navigation.popTo('Tabs', { screen: 'Map', params: { show: { ids: saved ? [saved] : [] } } }),
   });
   const { control } = form;
   useHeldTouch();

@@ -76,7 +76,8 @@ export function FormScreen({ entry, saveLabel, saveID, waiting, children }: Prop
         </View>
       </KeyboardStickyView>
       <LeaveQuestion
-        when={(entry.changed || entry.saving) && !entry.finished}
+        when={entry.changed || entry.saving}
+        unless={entry.isFinished}
         hold={entry.saving}
         title="Discard your changes?"
         text="What you entered has not been saved."

@@ -5,6 +5,8 @@ import { Confirm } from '../Confirm';
 type Props = {
   /** Whether leaving would lose something. */
   when: boolean;
+  /** Asked at the moment of leaving, so that a save need not be drawn before its screen can go. */
+  unless?: () => boolean;
   /** Keeps the screen open with no question, as while it saves. */
   hold?: boolean;
   title: string;
@@ -13,11 +15,19 @@ type Props = {
 };
 
 /** Asks before its screen is left, whether by a button, a swipe or the system's Back. */
-export function LeaveQuestion({ when, hold, title, text, stay }: Props): ReactElement | null {
+export function LeaveQuestion({
+  when,
+  unless,
+  hold,
+  title,
+  text,
+  stay,
+}: Props): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => {
-    if (!hold) setLeaving(data.action);
+    if (unless?.()) navigation.dispatch(data.action);
+    else if (!hold) setLeaving(data.action);
   });
   return (
     leaving && (

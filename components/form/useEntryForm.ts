@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   useForm,
   useFormState,
@@ -11,19 +11,19 @@ import { Keyboard } from 'react-native';
 import { useTask } from '@/context/useTask';
 import type { FormResult } from '@/utils/forms/fields';
 
-type Options<Text, Value> = {
+type Options<Text, Value, Saved> = {
   text: Text;
   /** Changes to `text` that were made before the form opened. */
   typed?: Text;
   read: (text: Text) => FormResult<Value>;
-  save: (value: Value) => Promise<unknown>;
-  /** Leaves the screen. It runs once the guard against leaving is down. */
-  leave: () => void;
+  save: (value: Value) => Promise<Saved>;
+  /** Leaves the screen, with what `save` gave. The guard against leaving lets it pass. */
+  leave: (saved?: Saved) => void;
 };
 
 export type Entry = {
   changed: boolean;
-  finished: boolean;
+  isFinished: () => boolean;
   /** From when the values have passed until they are stored. The form is inert meanwhile. */
   saving: boolean;
   problem: string | null;
@@ -33,13 +33,13 @@ export type Entry = {
 };
 
 /** A form whose rules live in `utils/forms`. It checks on blur and on save, and saves once. */
-export function useEntryForm<Text extends FieldValues, Value>({
+export function useEntryForm<Text extends FieldValues, Value, Saved>({
   text,
   typed,
   read,
   save,
   leave,
-}: Options<Text, Value>): { form: UseFormReturn<Text>; entry: Entry } {
+}: Options<Text, Value, Saved>): { form: UseFormReturn<Text>; entry: Entry } {
   const form = useForm<Text>({
     defaultValues: { ...text, ...typed } as DefaultValues<Text>,
     mode: 'onTouched',
@@ -56,31 +56,31 @@ export function useEntryForm<Text extends FieldValues, Value>({
   const { isDirty } = useFormState({ control: form.control });
   const task = useTask();
   const [resumed] = useState(typed !== undefined);
-  const [saving, setSaving] = useState(false);
-  const [finished, setFinished] = useState(false);
+  const finished = useRef(false);
 
-  const onFinished = useEffectEvent(leave);
-  useEffect(() => {
-    if (finished) onFinished();
-  }, [finished]);
-
-  async function saveValid(values: Text): Promise<void> {
-    const reading = read(values);
-    if (finished || !('value' in reading)) return;
+  function finish(saved?: Saved): void {
+    finished.current = true;
+    leave(saved);
+  }
+  function submit(): void {
+    if (finished.current) return;
+    const reading = read(form.getValues());
+    if (!('value' in reading)) {
+      task.dismiss();
+      // This shows each field's fault, and goes to the first.
+      return void form.handleSubmit(() => undefined)();
+    }
     Keyboard.dismiss();
-    setSaving(true);
-    await save(reading.value)
-      .then(() => setFinished(true))
-      .finally(() => setSaving(false));
+    task.run(async () => finish(await save(reading.value)));
   }
 
   const entry: Entry = {
     changed: isDirty || resumed,
-    finished,
-    saving,
+    isFinished: () => finished.current,
+    saving: task.busy,
     problem: task.problem,
-    submit: () => task.run(form.handleSubmit(saveValid)),
-    finish: () => setFinished(true),
+    submit,
+    finish: () => finish(),
   };
   return { form, entry };
 }
