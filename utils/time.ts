@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -17,7 +18,8 @@ export type Span = { start: number; end: number };
 /** `YYYY-MM-DD`: a day on the wall calendar, the same in every time zone. */
 export type CalendarDate = string;
 
-export const calendarDate = (time: number | Date): CalendarDate => format(time, 'yyyy-MM-dd');
+export const calendarDate = (time: number | Date): CalendarDate =>
+  formatISO(time, { representation: 'date' });
 
 /** The day in the device's zone, which is 23 or 25 hours long at a clock change. */
 export function daySpan(date: CalendarDate): Span {

@@ -6,12 +6,10 @@ import { View } from 'react-native';
 import { useFormats } from '@/context/useFormats';
 import { calendarDays } from '@/utils/astronomy';
 import type { Point } from '@/utils/geography';
-import { ANYWHERE, dayPhaseName } from '@/utils/plans/day';
-import { calendarDate, daySpan, dayText, type CalendarDate } from '@/utils/time';
-import { Fishes, Icon } from '../Icon';
-import { MoonIcon } from '../MoonIcon';
-import { Tappable } from '../Tappable';
+import { ANYWHERE } from '@/utils/plans/day';
+import { calendarDate, daySpan, type CalendarDate } from '@/utils/time';
 import { Text, Title } from '../Text';
+import { COLUMN, DayCell } from './DayCell';
 
 type Props = {
   /** With none, the days have a moon but no rating. */
@@ -24,7 +22,6 @@ type Props = {
 };
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const COLUMN = { width: '14.285%' } as const;
 
 export function MonthGrid({ place, first, today, planned, onOpen }: Props): ReactElement {
   const { weekStartsOn } = useFormats();
@@ -55,29 +52,15 @@ export function MonthGrid({ place, first, today, planned, onOpen }: Props): Reac
         ))}
         <View style={{ width: `${14.285 * blanks}%` }} />
         {days.map((day) => (
-          <Tappable
+          <DayCell
             key={day.date}
-            testID={`day-${day.date}`}
-            role="button"
-            aria-label={`${dayText(day.start)}, ${dayPhaseName(day)}${place ? `, ${day.rating} of 4 fish` : ''}${planned.has(day.date) ? ', has a plan' : ''}`}
-            onPress={() => onOpen(day.date)}
-            style={COLUMN}
-            className={`items-center gap-0.5 border-t border-ink/20 py-1 active:opacity-60 ${day.date === today ? 'bg-white' : ''}`}
-          >
-            <View className="flex-row items-center">
-              <Text
-                size="small"
-                strong={day.date >= today}
-                className={day.date === today ? 'underline' : ''}
-                maxFontSizeMultiplier={1.3}
-              >
-                {Number(day.date.slice(8))}
-              </Text>
-              {planned.has(day.date) && <Icon name="bookmark" size={12} tone="alarm" />}
-            </View>
-            <MoonIcon phase={day.moonPhase} lat={lat} />
-            {place && <Fishes stacked count={day.rating} />}
-          </Tappable>
+            day={day}
+            lat={lat}
+            rated={place !== null}
+            today={today}
+            planned={planned.has(day.date)}
+            onOpen={onOpen}
+          />
         ))}
       </View>
     </View>
