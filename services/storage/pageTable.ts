@@ -32,7 +32,8 @@ export const NEW_HEADER: Header = { format: FORMAT, pages: 0, lost: 0, dismissed
 /** The page at index n is row n + 1, and is null if it is damaged. */
 export type Contents<T> = { header: Header | undefined; pages: (Page<T> | null)[] };
 
-export type Steps<T> = AsyncGenerator<void, Contents<T>>;
+/** A step is told whether to hurry, and then does all that is left. */
+export type Steps<T> = AsyncGenerator<void, Contents<T>, boolean>;
 
 type Row = Numbered & { sealed: string };
 
@@ -57,7 +58,7 @@ export class PageTable<T extends Stored> {
   async read(sql: SQLiteDatabase): Promise<Contents<T>> {
     const steps = this.readInSteps(sql);
     for (;;) {
-      const step = await steps.next();
+      const step = await steps.next(true);
       if (step.done) return step.value;
     }
   }
@@ -77,13 +78,20 @@ export class PageTable<T extends Stored> {
         await Promise.all(rows.slice(i, i + BATCH).map(openRow));
     }
 
-    // SQLite fetches the next rows on its own thread while these are opened.
-    let rows = await this.rowsFrom(sql, 0, STEP);
-    for (let next = STEP; rows.at(-1)?.number === next - 1; next += STEP) {
-      yield;
-      [rows] = await Promise.all([this.rowsFrom(sql, next, STEP), open(rows)]);
+    const openFrom = (first: number): Promise<void> => this.withRows(sql, first, STEP, open);
+
+    await openFrom(0).catch(onDamage(undefined));
+    // They reach one row past the last page, so that a header that counts too few is found out.
+    const rest = Array.from(
+      { length: Math.floor(((header?.pages ?? 0) + 1) / STEP) },
+      (_, i) => (i + 1) * STEP,
+    );
+    while (rest.length > 0) {
+      const hurry = yield;
+      // SQLite fetches some rows while others are opened. Queries that run side by side can get each
+      // other's errors, so what fails here is left to the salvage.
+      await Promise.allSettled(rest.splice(0, hurry ? Infinity : 1).map(openFrom));
     }
-    await open(rows);
     if (opened.size !== header?.pages) {
       const found = await salvageRows<Row>(sql, this.select, header?.pages ?? 0);
       await open(found.filter(({ number }) => !opened.has(number)));
@@ -97,7 +105,7 @@ export class PageTable<T extends Stored> {
     sql: SQLiteDatabase,
     number: number,
   ): Promise<Value | undefined> {
-    const [row] = await this.rowsFrom(sql, number, 1);
+    const [row] = await this.withRows(sql, number, 1, async (rows) => rows).catch(onDamage([]));
     return row && this.cipher.open<Value>(this.label(number), row.sealed);
   }
 
@@ -130,10 +138,20 @@ export class PageTable<T extends Stored> {
     return sql.execAsync(`ALTER TABLE ${this.name} RENAME TO ${aside}`);
   }
 
-  private rowsFrom(sql: SQLiteDatabase, first: number, count: number): Promise<Row[]> {
-    return sql
-      .getAllAsync<Row>(`${this.select} WHERE number BETWEEN ? AND ?`, first, first + count - 1)
-      .catch(onDamage([]));
+  /** `take` has the rows before their statement is finalised, which waits for every other query. */
+  private async withRows<Result>(
+    sql: SQLiteDatabase,
+    first: number,
+    count: number,
+    take: (rows: Row[]) => Promise<Result>,
+  ): Promise<Result> {
+    const statement = await sql.prepareAsync(`${this.select} WHERE number BETWEEN ? AND ?`);
+    try {
+      const found = await statement.executeAsync<Row>(first, first + count - 1);
+      return await take(await found.getAllAsync());
+    } finally {
+      await statement.finalizeAsync();
+    }
   }
 
   private label(number: number): string {

@@ -32,6 +32,7 @@ export async function openDatabaseAsync(name) {
   // As in expo-sqlite's build.
   connection.unsafeMode().pragma('foreign_keys = OFF');
   device.connections.push(connection);
+  const unfinalised = new Set();
   const call =
     (work) =>
     async (statement, ...values) => {
@@ -46,6 +47,22 @@ export async function openDatabaseAsync(name) {
     async *getEachAsync(statement) {
       yield* await call(() => connection.prepare(statement).iterate())(statement);
     },
-    closeAsync: async () => void connection.close(),
+    prepareAsync: call((statement) => {
+      const prepared = connection.prepare(statement);
+      unfinalised.add(prepared);
+      const use = (work) => {
+        if (!unfinalised.has(prepared)) throw new Error('Access to closed resource');
+        return work();
+      };
+      return {
+        executeAsync: async (...values) =>
+          use(() => ({ getAllAsync: async () => use(() => prepared.all(...values)) })),
+        finalizeAsync: async () => use(() => void unfinalised.delete(prepared)),
+      };
+    }),
+    async closeAsync() {
+      if (unfinalised.size > 0) throw new Error('unable to close due to unfinalized statements');
+      connection.close();
+    },
   };
 }
