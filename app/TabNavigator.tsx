@@ -43,7 +43,7 @@ function Frame({ state, navigation, children, onSettings }: FrameProps): ReactEl
 }
 
 export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactElement {
-  const { catchDrafts } = useServices();
+  const { catchDrafts, spots, catches } = useServices();
   useEffect(() => {
     const { recovered } = catchDrafts;
     if (recovered)
@@ -63,9 +63,10 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>): React
       layout={(frame) => <Frame {...frame} onSettings={openSettings} />}
     >
       <Tabs.Screen name="Dashboard" component={Dashboard} />
-      <Tabs.Screen name="Map" getComponent={() => SpotMap} />
+      {/* The database reads a tab's records while the tab is being drawn. */}
+      <Tabs.Screen name="Map" getComponent={() => SpotMap} listeners={{ tabPress: spots.load }} />
       <Tabs.Screen name="Calendar" getComponent={() => Calendar} />
-      <Tabs.Screen name="Stats" getComponent={() => Stats} />
+      <Tabs.Screen name="Stats" getComponent={() => Stats} listeners={{ tabPress: catches.load }} />
     </Tabs.Navigator>
   );
 }

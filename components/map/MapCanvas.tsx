@@ -39,7 +39,7 @@ export function MapCanvas({
   const { provider, onLoaded, onMove } = choice;
   const { mapStyle } = usePreferences();
   // The map itself is drawn first.
-  const settled = useDeferredValue(size !== null);
+  const settled = useDeferredValue(view !== null);
 
   const surface = view &&
     size && {

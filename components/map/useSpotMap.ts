@@ -52,9 +52,10 @@ export function useSpotMap(shown: { ids: string[] } | undefined, trip: Trip | nu
   const target = useSpot(trip?.spotId ?? null);
 
   function opening(size: Size): Viewport | null {
+    // A surface that came before its markers would only hold them up.
+    if (!spots.loaded && !spots.problem) return null;
     const left = lastMapView.read();
     if (left) return left;
-    if (!spots.loaded && !spots.problem) return null;
     if (spots.items.length > 0) return viewOfAll(spots.items, size);
     const here = locator.get().fix ?? place;
     return here ? { lat: here.lat, lon: here.lon, zoom: SPOT_ZOOM - 1 } : WHOLE_WORLD;
