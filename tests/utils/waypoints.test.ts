@@ -158,6 +158,16 @@ describe('KMZ', () => {
     expect(names(Buffer.concat(parts))).toHaveLength(3000);
   });
 
+  test.each([0, 6])('at level %i, no flipped bit moves or renames a spot', (level) => {
+    const whole = zipSync({ 'doc.kml': strToU8(reef) }, { level });
+    const sound = read(whole);
+    for (let bit = 0; bit < 8 * whole.length; bit++) {
+      const file = whole.slice();
+      file[bit >> 3] ^= 1 << (bit % 8);
+      expect([sound, { error: expect.any(String) }]).toContainEqual(read(file));
+    }
+  });
+
   test('a bomb is refused, whether or not it admits its size', () => {
     const bomb = Buffer.from(zipSync({ 'doc.kml': new Uint8Array(MOST_BYTES + 1).fill(32) }));
     expect(read(bomb).error).toMatch(/50 MB/);

@@ -1,3 +1,4 @@
+import { buf as crc32 } from 'crc-32';
 import { Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from 'fflate';
 import { UserError } from '../errors';
 import { BAD_ARCHIVE, MOST_BYTES, NO_KML, TOO_LARGE } from './refusals';
@@ -22,6 +23,20 @@ function listed(archive: Uint8Array): UnzipFileInfo[] {
   return entries.sort((a, b) => rank(a) - rank(b));
 }
 
+/** How an entry of the archive's index begins, where its checksum is, and its least length. */
+const ENTRY = { signature: 0x02014b50, checksumAt: 16, length: 46 };
+
+/** fflate neither checks checksums nor tells them, so they are sought in the index, from the end. */
+function matchesIndex(file: Uint8Array, archive: Uint8Array): boolean {
+  const checksum = crc32(file);
+  const view = new DataView(archive.buffer, archive.byteOffset, archive.length);
+  for (let at = archive.length - ENTRY.length; at > 0; at = archive.lastIndexOf(0x50, at - 1)) {
+    const isEntry = view.getInt32(at, true) === ENTRY.signature;
+    if (isEntry && view.getInt32(at + ENTRY.checksumAt, true) === checksum) return true;
+  }
+  return false;
+}
+
 /** Unpacks in steps, and stops as soon as a file outgrows the size that the archive gave for it. */
 function unpacked(archive: Uint8Array, entries: UnzipFileInfo[]): Uint8Array[] {
   const files = entries.map(({ originalSize }) => new Uint8Array(originalSize));
@@ -44,7 +59,8 @@ function unpacked(archive: Uint8Array, entries: UnzipFileInfo[]): Uint8Array[] {
   unzip.register(UnzipInflate);
   for (let at = 0; left > 0 && at < archive.length; at += STEP)
     unzip.push(archive.subarray(at, at + STEP));
-  if (left > 0) throw new UserError(BAD_ARCHIVE);
+  if (left > 0 || !files.every((file) => matchesIndex(file, archive)))
+    throw new UserError(BAD_ARCHIVE);
   return files;
 }
 
