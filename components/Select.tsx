@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useLockState } from '@/context/useLockState';
 import type { Choice } from '@/utils/choices';
@@ -8,6 +8,7 @@ import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { FONTS, palette } from './theme';
+import { useLater } from './useLater';
 
 export type SelectProps<T> = {
   label: string;
@@ -41,9 +42,7 @@ export function Select<T extends string>({
   const wheel = Platform.OS === 'ios';
   const chosen = choices.find((choice) => choice.value === value)?.label;
   // A hundred choices take longer to draw than the rest of a screen, and none shows until a tap.
-  const listed = useDeferredValue(true, false)
-    ? choices
-    : choices.filter((choice) => choice.value === value);
+  const listed = useLater() ? choices : choices.filter((choice) => choice.value === value);
   const frame = `min-h-12 rounded-xl border-2 border-ink bg-white ${className}`;
 
   const face = (

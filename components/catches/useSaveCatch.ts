@@ -13,7 +13,7 @@ export function useSaveCatch(before: Catch | null): (fields: Entered) => Promise
   const { manualWaterTempC } = usePreferences();
 
   async function conditionsFor(fields: CatchFields): Promise<Conditions | null> {
-    await spots.load();
+    if (fields.spotId) await spots.load();
     return conditionsOf(fields, before, {
       spot: spots.find(fields.spotId ?? '') ?? null,
       fix: locator.get().fix,

@@ -1,16 +1,17 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsPresent } from '@/context/useIsPresent';
 import { usePosition } from '@/context/usePosition';
+import { useRecordsAtLeisure } from '@/context/useRecords';
 import { useServices } from '@/context/useServices';
-import { useSpots } from '@/context/useSpots';
 import { spotAt } from '@/utils/catches/suggestions';
 
 /** Takes a fix if that is allowed, and tells once which saved spot the user stands at, if any. */
 export function useSpotHere(wanted: boolean, onFound: (spotId: string) => void): void {
-  const { locator } = useServices();
+  const services = useServices();
+  const { locator } = services;
   const { fix } = usePosition();
   const fresh = useIsPresent(fix);
-  const spots = useSpots().items;
+  const spots = useRecordsAtLeisure(services.spots).items;
   const told = useRef(false);
   const tell = useEffectEvent(onFound);
 

@@ -27,7 +27,7 @@ export class LinkedRecords<T extends Linked, New> extends Records<T> {
     let put = list.map((fields) =>
       v.parse(this.schema, { ...fields, id: randomUUID(), updatedAt: Date.now() }),
     );
-    await vault.commit([collection, vault.spots], () => {
+    await vault.commit(this.needsOf(put), () => {
       put = put.map((record) => withLiveSpot(vault, record));
       return [collection.edit({ put })];
     });
@@ -36,12 +36,18 @@ export class LinkedRecords<T extends Linked, New> extends Records<T> {
 
   update(id: string, changes: Partial<T>): Promise<void> {
     const { vault, collection } = this;
-    return vault.commit([collection, vault.spots], () =>
+    return vault.commit(this.needsOf([changes]), () =>
       updating(collection, id, withLiveSpot(vault, changes), this.schema),
     );
   }
 
   remove(id: string): Promise<void> {
     return this.collection.remove(id);
+  }
+
+  /** Only a link to a spot has to wait for the spots. */
+  private needsOf(records: Partial<Linked>[]): Parameters<Vault['commit']>[0] {
+    const linked = records.some(({ spotId }) => spotId);
+    return linked ? [this.collection, this.vault.spots] : [this.collection];
   }
 }

@@ -50,14 +50,14 @@ export async function openDatabaseAsync(name) {
     prepareAsync: call((statement) => {
       const prepared = connection.prepare(statement);
       unfinalised.add(prepared);
-      const use = (work) => {
+      const whileOpen = (work) => {
         if (!unfinalised.has(prepared)) throw new Error('Access to closed resource');
         return work();
       };
       return {
         executeAsync: async (...values) =>
-          use(() => ({ getAllAsync: async () => use(() => prepared.all(...values)) })),
-        finalizeAsync: async () => use(() => void unfinalised.delete(prepared)),
+          whileOpen(() => ({ getAllAsync: async () => whileOpen(() => prepared.all(...values)) })),
+        finalizeAsync: async () => whileOpen(() => void unfinalised.delete(prepared)),
       };
     }),
     async closeAsync() {

@@ -226,3 +226,17 @@ test('with location refused, "Use my position" gives the reason and keeps the sp
   await expect(app.text(/Location is not allowed/)).toBeVisible();
   await expect(app.id('forecast-place')).toContainText('Reed bay');
 });
+
+test('the dashboard keeps its place behind another tab, and its own tab brings the index back', async ({
+  app,
+}) => {
+  await app.start(NOW);
+  await app.id('score-moon').scrollIntoViewIfNeeded();
+  await app.tap('tab-calendar');
+  await app.tap('tab-dashboard');
+  await expect(app.id('score-moon')).toBeInViewport();
+  await expect(app.id('bite-index')).not.toBeInViewport();
+
+  await app.tap('tab-dashboard');
+  await expect(app.id('bite-index')).toBeInViewport();
+});
