@@ -52,9 +52,10 @@ export class Database {
 
   /** For a job that nobody is waiting for. It lets all others go first, and their results be drawn. */
   async runWhenIdle<T>(job: Job<T>): Promise<T> {
-    let last;
+    let last: Promise<unknown>;
     do {
-      await (last = this.queue);
+      last = this.queue;
+      await last;
       await new Promise((resolve) => setTimeout(resolve, IDLE_MS));
     } while (last !== this.queue);
     return this.run(job);

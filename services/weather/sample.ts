@@ -13,19 +13,14 @@ const THREE_DAYS = [0, 71];
 const bump = (hour: number, middle: number, width: number): number =>
   Math.exp(-(((hour - middle) / width) ** 2));
 
-/** A WMO code, from how unsettled the hour is (0 to 1). */
-const codeOf = (unrest: number): number =>
-  unrest > 0.9
-    ? 95
-    : unrest > 0.6
-      ? 63
-      : unrest > 0.35
-        ? 80
-        : unrest > 0.1
-          ? 3
-          : unrest > 0.005
-            ? 2
-            : 0;
+/** WMO codes, each for hours more unsettled than this (0 to 1). Any other hour is clear. */
+const SKIES = [
+  { over: 0.9, code: 95 },
+  { over: 0.6, code: 63 },
+  { over: 0.35, code: 80 },
+  { over: 0.1, code: 3 },
+  { over: 0.005, code: 2 },
+];
 
 /** Mild days: a thunderstorm on the second, a cold north wind behind it, and rain on the fifth. */
 function sampleHour(start: number, i: number, lon: number): WeatherHour {
@@ -45,7 +40,7 @@ function sampleHour(start: number, i: number, lon: number): WeatherHour {
     waterTempC: null,
     gustMs: roundTo(windMs * (1.5 + 0.3 * storm), 1),
     rainMm: unrest > 0.35 ? roundTo(6 * unrest ** 3, 1) : 0,
-    weatherCode: codeOf(unrest),
+    weatherCode: SKIES.find(({ over }) => unrest > over)?.code ?? 0,
   };
 }
 
