@@ -47,7 +47,7 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
   load(): Promise<void> {
     return (this.loading ??= this.database
       .run(async (sql) => {
-        while (!this.get().loaded) await this.readOn(sql, true);
+        while (!this.get().loaded) await this.readOn(sql);
       })
       .catch((error: unknown) => {
         this.loading = null;
@@ -58,15 +58,15 @@ export class Collection<T extends Stored> extends Store<Listing<T>> {
 
   /** Like `load`, for when nobody is waiting: any other job goes between two of its steps. */
   async preload(): Promise<void> {
-    while (!this.get().loaded) await this.database.runWhenIdle((sql) => this.readOn(sql, false));
+    while (!this.get().loaded) await this.database.runWhenIdle((sql) => this.readOn(sql));
   }
 
-  private async readOn(sql: SQLiteDatabase, hurry: boolean): Promise<void> {
+  private async readOn(sql: SQLiteDatabase): Promise<void> {
     if (this.get().loaded) return;
-    const steps = this.steps ?? this.table.readInSteps(sql);
+    const steps = this.steps ?? this.table.readInSteps(sql, () => this.loading !== null);
     // A reading that fails is not taken up again.
     this.steps = null;
-    const step = await steps.next(hurry);
+    const step = await steps.next();
     if (step.done) this.adopt(step.value);
     else this.steps = steps;
   }

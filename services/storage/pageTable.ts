@@ -32,15 +32,14 @@ export const NEW_HEADER: Header = { format: FORMAT, pages: 0, lost: 0, dismissed
 /** The page at index n is row n + 1, and is null if it is damaged. */
 export type Contents<T> = { header: Header | undefined; pages: (Page<T> | null)[] };
 
-/** A step is told whether to hurry, and then does all that is left. */
-export type Steps<T> = AsyncGenerator<void, Contents<T>, boolean>;
+export type Steps<T> = AsyncGenerator<void, Contents<T>>;
 
 type Row = Numbered & { sealed: string };
 
 /** Decrypted side by side. More at once would hold the thread for longer. */
 const BATCH = 12;
-/** Fetched by one query. More would keep a save waiting for longer. */
-const STEP = 4 * BATCH;
+/** Fetched by one query. At leisure they are few enough to be opened between two frames. */
+const [ROWS_AT_ONCE, ROWS_AT_LEISURE] = [2 * BATCH, 4];
 
 /** A table of sealed pages: how it is read, as far as SQLite can, and written. */
 export class PageTable<T extends Stored> {
@@ -56,15 +55,18 @@ export class PageTable<T extends Stored> {
   }
 
   async read(sql: SQLiteDatabase): Promise<Contents<T>> {
-    const steps = this.readInSteps(sql);
+    const steps = this.readInSteps(sql, () => true);
     for (;;) {
-      const step = await steps.next(true);
+      const step = await steps.next();
       if (step.done) return step.value;
     }
   }
 
-  /** Between its steps the database is free for anything but a write to this table. */
-  async *readInSteps(sql: SQLiteDatabase): Steps<T> {
+  /**
+   * Between its steps the database is free for anything but a write to this table. Once the records
+   * are awaited, a step does all that is left.
+   */
+  async *readInSteps(sql: SQLiteDatabase, isAwaited: () => boolean): Steps<T> {
     const opened = new Map<number, Page<T>>();
     let header: Header | undefined;
     const openRow = async ({ number, sealed }: Row): Promise<void> => {
@@ -78,19 +80,23 @@ export class PageTable<T extends Stored> {
         await Promise.all(rows.slice(i, i + BATCH).map(openRow));
     }
 
-    const openFrom = (first: number): Promise<void> => this.withRows(sql, first, STEP, open);
+    let next = 0;
+    const openNext = (): Promise<void> => {
+      const [first, count] = [next, isAwaited() ? ROWS_AT_ONCE : ROWS_AT_LEISURE];
+      next += count;
+      return this.withRows(sql, first, count, open);
+    };
+    // One row past the last page is asked for, so that a header that counts too few is found out.
+    const isMore = (): boolean => header !== undefined && next <= header.pages + 1;
 
-    await openFrom(0).catch(onDamage(undefined));
-    // They reach one row past the last page, so that a header that counts too few is found out.
-    const rest = Array.from(
-      { length: Math.floor(((header?.pages ?? 0) + 1) / STEP) },
-      (_, i) => (i + 1) * STEP,
-    );
-    while (rest.length > 0) {
-      const hurry = yield;
-      // SQLite fetches some rows while others are opened. Queries that run side by side can get each
-      // other's errors, so what fails here is left to the salvage.
-      await Promise.allSettled(rest.splice(0, hurry ? Infinity : 1).map(openFrom));
+    await openNext().catch(onDamage(undefined));
+    while (isMore()) {
+      yield;
+      const queries = [openNext()];
+      // SQLite then fetches some rows while others are opened.
+      while (isAwaited() && isMore()) queries.push(openNext());
+      // Queries that run side by side can get each other's errors, so a failure is left to the salvage.
+      await Promise.allSettled(queries);
     }
     if (opened.size !== header?.pages) {
       const found = await salvageRows<Row>(sql, this.select, header?.pages ?? 0);

@@ -6,7 +6,7 @@ import { device } from '../device/state';
 import { aCatch, aPlan, aSpot } from '../support/records';
 import { restarted, zeroPage } from '../support/vault';
 
-/** 150 pages, which is four steps of reading. Each is later than the one before. */
+/** 150 pages, which take several queries. Each is later than the one before. */
 const LOG = Array.from({ length: 7500 }, (_, i) =>
   aCatch({ id: `${i}`, caughtAt: 1e12 + i, spotId: 'spot' }),
 );
@@ -99,7 +99,7 @@ test('damage in a later step costs only its page', async () => {
   expect(services.catches.get().items).toHaveLength(LOG.length - 50);
 });
 
-test('a header that counts too few pages hides none, even where a step ends', async () => {
+test('a header that counts too few pages hides none, even where a query ends', async () => {
   const header = () => rawSql('SELECT sealed FROM plan_pages WHERE id = 0')[0].sealed;
   const plans = Array.from({ length: 49 * 50 }, (_, i) => aPlan({ id: `${i}` }));
   await vault.plans.save(...plans.slice(0, 47 * 50));
