@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { RefreshControl, View, type ScrollView } from 'react-native';
 import { DeviceNotices } from '@/components/dashboard/DeviceNotices';
 import { Outlook } from '@/components/dashboard/Outlook';
@@ -12,19 +12,13 @@ import { useServices } from '@/context/useServices';
 import { useTask } from '@/context/useTask';
 import type { TabProps } from '../routes';
 
-export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactElement {
-  const { preload, refresh } = useServices();
-  const { place } = useForecast();
-  const pull = useTask();
-  const scroller = useRef<ScrollView>(null);
-  useScrollToTop(scroller);
+type Props = Pick<TabProps<'Dashboard'>, 'navigation'> & { scroller: RefObject<ScrollView | null> };
 
+/** It follows the place and the focus, so that the scrolling view around it need not. */
+function Cards({ navigation, scroller }: Props): ReactElement {
+  const { place } = useForecast();
   // A position that moves is still the same choice.
   useTopOnArrival(scroller, !place || place.kind === 'position' ? '' : `${place.lat},${place.lon}`);
-  useEffect(() => {
-    const afterFirstPaint = setTimeout(preload, 100);
-    return () => clearTimeout(afterFirstPaint);
-  }, [preload]);
 
   const shortcuts = (
     <View className="flex-row flex-wrap gap-1">
@@ -49,32 +43,45 @@ export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactE
       <Shortcut icon="book-outline" label="Guides" onPress={() => navigation.navigate('Guides')} />
     </View>
   );
+  return place ? (
+    <Outlook
+      place={place}
+      onOpen={(screen) => navigation.navigate(screen)}
+      onPlan={(date, note) =>
+        navigation.navigate('PlanForm', {
+          date,
+          note,
+          spotId: place.kind === 'spot' ? place.id : undefined,
+        })
+      }
+      onGuide={(id) => navigation.navigate('Guide', { id })}
+      shortcuts={shortcuts}
+    />
+  ) : (
+    <>
+      <NoPlace testID="forecast-notice" />
+      {shortcuts}
+    </>
+  );
+}
+
+export default function Dashboard({ navigation }: TabProps<'Dashboard'>): ReactElement {
+  const { preload, refresh } = useServices();
+  const pull = useTask();
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+  useEffect(() => {
+    const afterFirstPaint = setTimeout(preload, 100);
+    return () => clearTimeout(afterFirstPaint);
+  }, [preload]);
+
   return (
     <Screen
       ref={scroller}
       refreshControl={<RefreshControl refreshing={pull.busy} onRefresh={() => pull.run(refresh)} />}
     >
       <DeviceNotices />
-      {place ? (
-        <Outlook
-          place={place}
-          onOpen={(screen) => navigation.navigate(screen)}
-          onPlan={(date, note) =>
-            navigation.navigate('PlanForm', {
-              date,
-              note,
-              spotId: place.kind === 'spot' ? place.id : undefined,
-            })
-          }
-          onGuide={(id) => navigation.navigate('Guide', { id })}
-          shortcuts={shortcuts}
-        />
-      ) : (
-        <>
-          <NoPlace testID="forecast-notice" />
-          {shortcuts}
-        </>
-      )}
+      <Cards navigation={navigation} scroller={scroller} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useNetworkState } from 'expo-network';
 import { useEffect, useRef, useState } from 'react';
 import { usePreferences } from '@/context/usePreferences';
 import { hasMapProvider } from '@/services/mapProvider';
+import { useIsOffline } from './useIsOffline';
 
 export type SurfaceChoice = {
   provider: boolean;
@@ -27,10 +27,9 @@ const LOAD_LIMIT_MS = 10_000;
  */
 export function useSurfaceChoice(): SurfaceChoice {
   const { mapStyle } = usePreferences();
-  const { isConnected, isInternetReachable } = useNetworkState();
   const focused = useIsFocused();
   const wanted = hasMapProvider() && mapStyle !== 'grid';
-  const offline = isConnected === false || isInternetReachable === false;
+  const offline = useIsOffline(wanted);
   const possible = wanted && !offline;
 
   // Coming back online, or back from the grid, is a new attempt.
@@ -60,7 +59,7 @@ export function useSurfaceChoice(): SurfaceChoice {
   return {
     provider,
     possible,
-    fallback: wanted && offline ? 'Offline: showing the grid' : failure,
+    fallback: offline ? 'Offline: showing the grid' : failure,
     onLoaded: () => become('loaded'),
     onMove: () => restartLimit.current?.(),
     decline: () => become('declined'),

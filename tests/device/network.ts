@@ -1,17 +1,18 @@
-import { useSyncExternalStore } from 'react';
 import { device } from './state';
+
+const state = () => ({
+  isConnected: device.network.online,
+  isInternetReachable: device.network.online,
+});
 
 export function setOnline(online) {
   device.network.online = online;
-  device.network.listeners.forEach((listener) => listener());
+  device.network.listeners.forEach((listener) => listener(state()));
 }
 
-function subscribe(listener) {
+export const getNetworkStateAsync = async () => state();
+
+export function addNetworkStateListener(listener) {
   device.network.listeners.add(listener);
-  return () => device.network.listeners.delete(listener);
-}
-
-export function useNetworkState() {
-  const online = useSyncExternalStore(subscribe, () => device.network.online);
-  return { isConnected: online, isInternetReachable: online };
+  return { remove: () => void device.network.listeners.delete(listener) };
 }
