@@ -3,6 +3,7 @@ import { inTransaction, isDamage, type Database, type Job } from './database';
 
 /** One collection's part in a transaction. */
 export type Edit = {
+  /** One statement each. */
   writes: Job<void>[];
   /** Replaces a table that is too damaged to write to with a sound one. */
   rebuild: Job<void>;
@@ -35,7 +36,9 @@ export async function commit(
         await write(sql);
       }
     }
-    await inTransaction(sql, writeAll).catch((error: unknown) => {
+    // One statement is a transaction by itself, and each call to SQLite can wait behind a frame.
+    const written = writes.length === 1 ? writeAll() : inTransaction(sql, writeAll);
+    await written.catch((error: unknown) => {
       if (!isDamage(error)) throw error;
       return inTransaction(sql, async () => {
         for (const edit of edits) await edit.rebuild(sql);
